@@ -1,0 +1,3 @@
+import type { ConsoleAction } from '../action';
+
+export const protectionActions: ConsoleAction[] = [];

@@ -1,0 +1,20 @@
+import { randomUUID } from 'node:crypto';
+import type { PushMessage, PushSender } from '@/providers/push-sender';
+import type { Fake, FakeKit } from './kit';
+
+export interface FakePushSender extends PushSender, Fake {
+  listMessages(token: string): Promise<PushMessage[]>;
+}
+
+export function createFakePushSender(kit: FakeKit): FakePushSender {
+  const messages = kit.openCollection<PushMessage>('pushSender.messages');
+  return {
+    send: (message) =>
+      kit.runCall('pushSender.send', async (isDeclined) => {
+        if (isDeclined) return 'unregistered';
+        await messages.insert(randomUUID(), message);
+        return 'sent';
+      }),
+    listMessages: async (token) => (await messages.list({ token })).map(({ value }) => value),
+  };
+}

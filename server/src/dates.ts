@@ -1,0 +1,43 @@
+import moment from 'moment-timezone';
+
+const DATE_FORMAT = 'YYYY-MM-DD';
+
+/** Returns the calendar date of `instant` in `timeZone`, as `YYYY-MM-DD`. */
+export function getLocalDate(instant: Date, timeZone: string): string {
+  return moment.tz(instant, timeZone).format(DATE_FORMAT);
+}
+
+export function addDays(date: string, dayCount: number): string {
+  return moment.utc(date).add(dayCount, 'days').format(DATE_FORMAT);
+}
+
+export function countDaysBetween(startDate: string, endDate: string): number {
+  return moment.utc(endDate).diff(moment.utc(startDate), 'days');
+}
+
+/**
+ * Returns the first date of a series that is later than `afterDate`. Each date is computed from
+ * `anchorDate`, so a series anchored on January 31 gives February 28 and then March 31.
+ */
+export function getNextSeriesDate(
+  anchorDate: string,
+  interval: 'weekly' | 'monthly',
+  afterDate: string,
+): string {
+  const unit = interval === 'weekly' ? 'weeks' : 'months';
+  const getDateAt = (index: number) => moment.utc(anchorDate).add(index, unit).format(DATE_FORMAT);
+  const elapsedCount = Math.max(moment.utc(afterDate).diff(moment.utc(anchorDate), unit), 0);
+  let index = elapsedCount;
+  while (getDateAt(index) <= afterDate) index += 1;
+  return getDateAt(index);
+}
+
+/** Formats `YYYY-MM-DD` for people: "January 18, 2027". */
+export function formatLongDate(date: string): string {
+  return moment.utc(date).format('MMMM D, YYYY');
+}
+
+/** Formats an instant for people: "January 18, 2027 at 3:00 PM PST". */
+export function formatLongInstant(instant: Date, timeZone: string): string {
+  return moment.tz(instant, timeZone).format('MMMM D, YYYY [at] h:mm A z');
+}

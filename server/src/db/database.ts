@@ -1,0 +1,79 @@
+import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
+import pg from 'pg';
+import type { Logger } from 'pino';
+
+/** The pool, or the connection of an open transaction. */
+export type Database = Omit<NodePgDatabase, 'transaction'>;
+export type PooledDatabase = Database & { $client: pg.Pool };
+
+const CONNECTION_TIMEOUT_MS = 10_000;
+
+export function createDatabase(databaseUrl: string, logger: Logger, poolSize = 16): PooledDatabase {
+  const pool = new pg.Pool({
+    connectionString: databaseUrl,
+    max: poolSize,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    // Statements passed to one Promise.all share a round trip and still run in order.
+    pipeline: true,
+  });
+  const logConnectionError = (error: Error) =>
+    logger.warn({ err: error }, 'database connection lost');
+  pool.on('error', logConnectionError);
+  pool.on('connect', (client) => client.on('error', logConnectionError));
+  return drizzle(pool, { casing: 'snake_case' });
+}
+
+/** Caches `build` for each key, for as long as the key is referenced. */
+function memoizeWeakly<Key extends object, Value>(build: (key: Key) => Value): (key: Key) => Value {
+  const cache = new WeakMap<Key, Value>();
+  return (key) => {
+    const value = cache.get(key) ?? build(key);
+    cache.set(key, value);
+    return value;
+  };
+}
+
+/**
+ * Declares a prepared statement for a hot path. Drizzle binds a statement to the instance that
+ * prepared it, so the result takes the `Database` to run on and prepares once for each.
+ */
+export function defineStatement<Statement>(
+  prepare: (db: Database) => Statement,
+): (db: Database) => Statement {
+  return memoizeWeakly(prepare);
+}
+
+const getConnectionDatabase = memoizeWeakly<pg.PoolClient, Database>((client) =>
+  drizzle(client, { casing: 'snake_case' }),
+);
+
+/** Runs `work` in a transaction. Changes to an owner's money use `runOwnerTransaction` instead. */
+export async function runTransaction<Result>(
+  pooledDb: PooledDatabase,
+  work: (db: Database) => Promise<Result>,
+): Promise<Result> {
+  const client = await pooledDb.$client.connect();
+  try {
+    await client.query('begin');
+    const result = await work(getConnectionDatabase(client));
+    // PostgreSQL answers COMMIT with ROLLBACK when `work` caught a failed statement.
+    const { command } = await client.query('commit');
+    if (command !== 'COMMIT') throw new Error('transaction was aborted by an earlier statement');
+    client.release();
+    return result;
+  } catch (error) {
+    // release(error) destroys a connection that cannot roll back.
+    await client.query('rollback').then(
+      () => client.release(),
+      (rollbackError: Error) => client.release(rollbackError),
+    );
+    throw error;
+  }
+}
+
+/** Returns the row of a statement that must return one, such as `insert … returning`. */
+export function getOnlyRow<Row>(rows: Row[]): Row {
+  const [row] = rows;
+  if (row === undefined || rows.length > 1) throw new Error(`expected 1 row, got ${rows.length}`);
+  return row;
+}

@@ -1,0 +1,75 @@
+import { createHash } from 'node:crypto';
+import { and, eq, sql } from 'drizzle-orm';
+import { defineStatement } from '@/db/database';
+import type { Dependencies } from '@/dependencies';
+import { createRefusal, Problem, type ProblemBody } from '@/http/problem';
+import { runOwnerTransaction, type OwnerTransaction } from './owner-transaction';
+import { idempotencyKeys } from './tables';
+
+/** A replayed record has passed through JSON, so only its `id` has a known type. */
+interface StoredRecord {
+  id: string;
+}
+
+type StoredOutcome = { record: StoredRecord } | { problem: ProblemBody };
+
+/** `input` is parsed, so its key order is the schema's and not the sender's. */
+export function hashRequest(operationId: string, input: unknown): string {
+  return createHash('sha256')
+    .update(JSON.stringify([operationId, input]))
+    .digest('base64url');
+}
+
+const selectKey = defineStatement((db) =>
+  db
+    .select({ requestHash: idempotencyKeys.requestHash, outcome: idempotencyKeys.outcome })
+    .from(idempotencyKeys)
+    .where(
+      and(
+        eq(idempotencyKeys.userId, sql.placeholder('userId')),
+        eq(idempotencyKeys.key, sql.placeholder('key')),
+      ),
+    )
+    .prepare('select_idempotency_key'),
+);
+
+const insertKey = defineStatement((db) =>
+  db
+    .insert(idempotencyKeys)
+    .values({
+      userId: sql.placeholder('userId'),
+      key: sql.placeholder('key'),
+      requestHash: sql.placeholder('requestHash'),
+      outcome: sql.placeholder('outcome'),
+      createdAt: sql.placeholder('now'),
+    })
+    .prepare('insert_idempotency_key'),
+);
+
+/** Runs `work` once for each key. The key, the request's hash and the outcome commit with `work`. */
+export function runIdempotently(
+  dependencies: Dependencies,
+  request: { userId: string; key: string; requestHash: string },
+  work: (transaction: OwnerTransaction) => Promise<StoredRecord | Problem>,
+): Promise<StoredRecord | Problem> {
+  return runOwnerTransaction(dependencies, request.userId, async (transaction) => {
+    const [stored] = await selectKey(transaction.db).execute(request);
+    if (stored && stored.requestHash !== request.requestHash) {
+      throw createRefusal({
+        code: 'idempotency_key_reused',
+        detail: `Idempotency-Key ${request.key} was used with a different request`,
+        userMessage: 'This request changed after it was first sent. Please start again.',
+      });
+    }
+    if (stored) {
+      const outcome = stored.outcome as StoredOutcome;
+      return 'problem' in outcome ? new Problem(outcome.problem) : outcome.record;
+    }
+
+    const result = await work(transaction);
+    const outcome: StoredOutcome =
+      result instanceof Problem ? { problem: result.body } : { record: result };
+    await insertKey(transaction.db).execute({ ...request, outcome, now: transaction.now });
+    return result;
+  });
+}

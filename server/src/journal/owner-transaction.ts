@@ -1,0 +1,47 @@
+import { eq, sql } from 'drizzle-orm';
+import type { Config } from '@/config';
+import { getLocalDate } from '@/dates';
+import { defineStatement, getOnlyRow, runTransaction, type Database } from '@/db/database';
+import type { Dependencies } from '@/dependencies';
+import { users, type UserRow } from '@/modules/users/tables';
+
+const OWNER_LOCK = Symbol('ownerLock');
+
+/** An open transaction that holds the owner's row lock. Only `runOwnerTransaction` creates one. */
+export interface OwnerTransaction {
+  readonly [OWNER_LOCK]: true;
+  readonly db: Database;
+  readonly config: Config;
+  readonly userId: string;
+  readonly owner: UserRow;
+  /** Business time, read after the lock was granted. */
+  readonly now: Date;
+  /** The date of `now` in the owner's time zone. */
+  readonly today: string;
+}
+
+const lockOwner = defineStatement((db) =>
+  db
+    .select()
+    .from(users)
+    .where(eq(users.id, sql.placeholder('userId')))
+    .for('no key update')
+    .prepare('lock_owner'),
+);
+
+/**
+ * Serializes every change to one owner's money and money-related statuses. Read state inside `work`
+ * only: anything read before the lock may be stale. `work` must not call a provider or use the pool.
+ */
+export function runOwnerTransaction<Result>(
+  { db: pooledDb, clock, config }: Pick<Dependencies, 'db' | 'clock' | 'config'>,
+  userId: string,
+  work: (transaction: OwnerTransaction) => Promise<Result>,
+): Promise<Result> {
+  return runTransaction(pooledDb, async (db) => {
+    const owner = getOnlyRow(await lockOwner(db).execute({ userId }));
+    const now = clock.now();
+    const today = getLocalDate(now, owner.timeZone);
+    return work({ [OWNER_LOCK]: true, db, config, userId, owner, now, today });
+  });
+}

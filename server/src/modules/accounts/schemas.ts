@@ -1,0 +1,39 @@
+import { z } from 'zod';
+import { instantField } from '@/http/fields';
+import { recordLinkSchema } from '@/http/record-link';
+import { ACCOUNT_KINDS, ACCOUNT_STATUSES, TRANSACTION_STATUSES, TRANSACTION_TYPES } from './tables';
+
+export const accountSchema = z
+  .object({
+    id: z.uuid(),
+    kind: z.enum(ACCOUNT_KINDS),
+    name: z.string(),
+    institution: z.string(),
+    last4: z.string(),
+    status: z.enum(ACCOUNT_STATUSES),
+    balanceCents: z.int(),
+    availableCents: z.int(),
+    setAsideCents: z.int(),
+    lastSyncedAt: instantField.nullable(),
+  })
+  .meta({ id: 'Account' });
+
+export type Account = z.infer<typeof accountSchema>;
+
+export const transactionSchema = z
+  .object({
+    id: z.uuid(),
+    accountId: z.uuid(),
+    amountCents: z.int(),
+    type: z.enum(TRANSACTION_TYPES),
+    description: z.string(),
+    detail: z.string().nullable(),
+    status: z.enum(TRANSACTION_STATUSES),
+    failureReason: z.string().nullable(),
+    target: z.union([recordLinkSchema, z.null()]),
+    occurredAt: instantField,
+    postedAt: instantField.nullable(),
+  })
+  .meta({ id: 'Transaction' });
+
+export type Transaction = z.infer<typeof transactionSchema>;

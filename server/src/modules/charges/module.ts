@@ -1,0 +1,3 @@
+import type { Module } from '@/modules/module';
+
+export const chargesModule: Module = {};

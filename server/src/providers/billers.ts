@@ -1,0 +1,3 @@
+import type { EventSource } from './provider';
+
+export type Billers = EventSource;

@@ -1,0 +1,25 @@
+import type { IncomingHttpHeaders } from 'node:http';
+
+/**
+ * A provider's current view of an operation. `processing` means accepted and not yet final.
+ * `returned` means succeeded and later reversed by a bank.
+ */
+export interface ProviderResult {
+  status: 'processing' | 'succeeded' | 'failed' | 'returned';
+  providerRef: string;
+  /** In the user's words. Set when `status` is `failed` or `returned`. */
+  failureReason?: string;
+}
+
+/** An event only says what changed: handlers read the current state from the provider. */
+export interface ProviderEvent {
+  id: string;
+  /** `operation`, whose `ref` is our operation id, or a type that the provider's interface names. */
+  type: string;
+  ref: string;
+}
+
+export interface EventSource {
+  /** Returns the event in a webhook request, or null when its signature is invalid. */
+  verifyEvent(body: Buffer, headers: IncomingHttpHeaders): ProviderEvent | null;
+}

@@ -1,0 +1,3 @@
+import type { StaffSection } from './section';
+
+export const discrepancySections: StaffSection[] = [];
