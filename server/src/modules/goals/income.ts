@@ -1,4 +1,5 @@
 import { and, eq, isNull } from 'drizzle-orm';
+import { calculateSweepCents } from '@shared/goals';
 import { getBalanceCents } from '@/journal/balances';
 import { buildReversal, calculateNetChangeCents, type Entry } from '@/journal/entries';
 import type { OwnerTransaction } from '@/journal/owner-transaction';
@@ -33,7 +34,7 @@ export async function creditIncome(
   for (const goal of percentGoals) {
     await sweepIntoGoal(transaction, goal, {
       entryKey: `sweep:${goal.id}:${entry.entryKey}`,
-      amountCents: Number((BigInt(incomeCents) * BigInt(goal.rulePercent ?? 0)) / 100n),
+      amountCents: calculateSweepCents(incomeCents, goal.rulePercent ?? 0),
       detail: `${goal.rulePercent}% of ${activity.type === 'deposit' ? 'deposit' : 'payment'}`,
       incomeEntryKey: entry.entryKey,
     });

@@ -6,6 +6,8 @@ import { postActivity } from '@/modules/accounts/activity';
 import { notifyOwner } from '@/modules/notifications/notifications';
 import { goalMovements, type GoalRow } from './tables';
 
+type MovementGoal = Pick<GoalRow, 'id' | 'name' | 'targetCents'>;
+
 type Movement = { entryKey: string } & Pick<
   typeof goalMovements.$inferInsert,
   'amountCents' | 'reason' | 'detail' | 'incomeEntryKey'
@@ -13,7 +15,7 @@ type Movement = { entryKey: string } & Pick<
 
 async function recordMovement(
   { db, userId, now }: OwnerTransaction,
-  goal: GoalRow,
+  goal: MovementGoal,
   movement: Movement,
 ): Promise<void> {
   const { entryKey, ...values } = movement;
@@ -22,7 +24,7 @@ async function recordMovement(
 
 async function notifyIfTargetReached(
   transaction: OwnerTransaction,
-  goal: GoalRow,
+  goal: MovementGoal,
   addedCents: number,
 ): Promise<void> {
   if (goal.targetCents === null) return;
@@ -39,7 +41,7 @@ async function notifyIfTargetReached(
 /** Moves a positive `amountCents` into the goal, or a negative one out. The caller checks funds. */
 export async function moveGoalFunds(
   transaction: OwnerTransaction,
-  goal: GoalRow,
+  goal: MovementGoal,
   movement: Movement,
 ): Promise<void> {
   const { entryKey, amountCents, detail } = movement;
@@ -65,7 +67,7 @@ export async function moveGoalFunds(
 /** Runs a goal's rule once. When `available` is short, the sweep is skipped with a notice. */
 export async function sweepIntoGoal(
   transaction: OwnerTransaction,
-  goal: GoalRow,
+  goal: MovementGoal,
   sweep: Omit<Movement, 'reason'>,
 ): Promise<void> {
   if (sweep.amountCents === 0) return;

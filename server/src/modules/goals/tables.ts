@@ -1,8 +1,10 @@
+import { isNotNull } from 'drizzle-orm';
 import { boolean, index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
-import { centsColumn, idColumn, instantColumn } from '@/db/columns';
+import { centsColumn, dateColumn, idColumn, instantColumn } from '@/db/columns';
 import { ownerColumn } from '@/modules/users/tables';
 
 export const GOAL_RULE_TYPES = ['percent', 'monthly'] as const;
+export const GOAL_MOVEMENT_REASONS = ['sweep', 'skipped', 'manual', 'reversal'] as const;
 
 /** A goal's balance is its ledger account, `goal:{id}`. */
 export const goals = pgTable(
@@ -16,10 +18,17 @@ export const goals = pgTable(
     rulePercent: integer(),
     ruleMonthlyCents: centsColumn(),
     active: boolean().notNull().default(true),
+    /** A tax goal shows the next estimated-tax date. It computes no tax. */
+    isTaxGoal: boolean().notNull().default(false),
+    /** Set only while a monthly rule is active. */
+    nextSweepOn: dateColumn(),
     createdAt: instantColumn().notNull(),
     deletedAt: instantColumn(),
   },
-  (table) => [index().on(table.userId)],
+  (table) => [
+    index().on(table.userId),
+    index().on(table.nextSweepOn).where(isNotNull(table.nextSweepOn)),
+  ],
 );
 
 export type GoalRow = typeof goals.$inferSelect;
@@ -35,7 +44,7 @@ export const goalMovements = pgTable(
       .references(() => goals.id),
     /** Positive into the goal. For a skipped sweep, the amount that was not moved. */
     amountCents: centsColumn().notNull(),
-    reason: text({ enum: ['sweep', 'skipped', 'manual', 'reversal'] }).notNull(),
+    reason: text({ enum: GOAL_MOVEMENT_REASONS }).notNull(),
     detail: text().notNull(),
     /** Key of the income entry that caused a percent sweep. */
     incomeEntryKey: text(),
