@@ -1,6 +1,7 @@
-import { and, eq, isNull } from 'drizzle-orm';
+import { and, eq, isNull, sql } from 'drizzle-orm';
 import type { Database } from '@/db/database';
 import { buildKeyset, buildPage, type Page, type PageQuery } from '@/http/pagination';
+import { requireFound } from '@/http/problem';
 import type { Notification } from './schemas';
 import { notifications } from './tables';
 
@@ -35,4 +36,26 @@ export async function countUnreadNotifications(
     .where(and(eq(notifications.userId, params.userId), isNull(notifications.readAt)))
     .limit(MAXIMUM_UNREAD_COUNT);
   return rows.length;
+}
+
+export async function markNotificationRead(
+  db: Database,
+  { userId, id, now }: { userId: string; id: string; now: Date },
+): Promise<void> {
+  const [row] = await db
+    .update(notifications)
+    .set({ readAt: sql`coalesce(${notifications.readAt}, ${now.toISOString()})` })
+    .where(and(eq(notifications.id, id), eq(notifications.userId, userId)))
+    .returning({ id: notifications.id });
+  requireFound(row, 'notification', id);
+}
+
+export async function markAllNotificationsRead(
+  db: Database,
+  { userId, now }: { userId: string; now: Date },
+): Promise<void> {
+  await db
+    .update(notifications)
+    .set({ readAt: now })
+    .where(and(eq(notifications.userId, userId), isNull(notifications.readAt)));
 }

@@ -1,8 +1,8 @@
 import type { Module } from '@/modules/module';
-import { deliverNotificationJob } from './delivery';
+import { deliverNotificationJob, emailNotificationJob, pushNotificationJob } from './delivery';
 import { notificationRoutes } from './routes';
 
 export const notificationsModule: Module = {
   routes: notificationRoutes,
-  jobs: [deliverNotificationJob],
+  jobs: [deliverNotificationJob, emailNotificationJob, pushNotificationJob],
 };

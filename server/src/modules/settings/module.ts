@@ -1,3 +1,4 @@
 import type { Module } from '@/modules/module';
+import { settingsRoutes } from './routes';
 
-export const settingsModule: Module = {};
+export const settingsModule: Module = { routes: settingsRoutes };

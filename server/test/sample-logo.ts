@@ -1,0 +1,5 @@
+/** A PNG of one pixel. */
+export const SAMPLE_LOGO_BASE64 =
+  'iVBORw0KGgoAAAANSUhEUgAAAAEAAAABCAYAAAAfFcSJAAAADUlEQVR42mNk+M9QDwADhgGAWjR9awAAAABJRU5ErkJggg==';
+
+export const SAMPLE_LOGO = Buffer.from(SAMPLE_LOGO_BASE64, 'base64');
