@@ -135,6 +135,7 @@ CREATE TABLE "charges" (
 	"fee_cents" bigint,
 	"net_cents" bigint,
 	"refunded_cents" bigint DEFAULT 0 NOT NULL,
+	"consent_text" text,
 	"receipt_action" jsonb,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	"settled_at" timestamp (3) with time zone,
@@ -244,7 +245,7 @@ CREATE TABLE "formations" (
 	"registered_agent" jsonb,
 	"step" text DEFAULT 'entity' NOT NULL,
 	"status" text DEFAULT 'draft' NOT NULL,
-	"submission_count" integer DEFAULT 0 NOT NULL,
+	"submission_id" uuid,
 	"submitted_at" timestamp (3) with time zone,
 	"approved_at" timestamp (3) with time zone,
 	"filed_at" timestamp (3) with time zone,
@@ -257,7 +258,8 @@ CREATE TABLE "formations" (
 	"ein_requested_at" timestamp (3) with time zone,
 	"ein_issued_at" timestamp (3) with time zone,
 	"ein_failure_reason" text,
-	"created_at" timestamp (3) with time zone NOT NULL
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "formations_submissionId_unique" UNIQUE("submission_id")
 );
 --> statement-breakpoint
 CREATE TABLE "goal_movements" (
@@ -633,7 +635,7 @@ CREATE INDEX "payment_requests_charge_id_index" ON "payment_requests" USING btre
 CREATE INDEX "refunds_charge_id_index" ON "refunds" USING btree ("charge_id");--> statement-breakpoint
 CREATE INDEX "saved_methods_client_id_index" ON "saved_methods" USING btree ("client_id");--> statement-breakpoint
 CREATE INDEX "saved_methods_user_id_index" ON "saved_methods" USING btree ("user_id");--> statement-breakpoint
-CREATE INDEX "clients_name_index" ON "clients" USING btree ("user_id",lower("name"),"id") WHERE "clients"."removed_at" is null;--> statement-breakpoint
+CREATE INDEX "clients_name_index" ON "clients" USING btree ("user_id",lower("name"),"id");--> statement-breakpoint
 CREATE INDEX "disputes_user_id_created_at_id_index" ON "disputes" USING btree ("user_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "disputes_charge_id_index" ON "disputes" USING btree ("charge_id");--> statement-breakpoint
 CREATE INDEX "disputes_next_action_at_index" ON "disputes" USING btree ("next_action_at") WHERE "disputes"."next_action_at" is not null;--> statement-breakpoint
