@@ -1,5 +1,5 @@
 import { and, eq, isNull, sql } from 'drizzle-orm';
-import { defineStatement, type Database } from '@/db/database';
+import { defineStatement } from '@/db/database';
 import { buildKeyset, buildPage, type Page, type PageQuery } from '@/http/pagination';
 import { requireFound } from '@/http/problem';
 import { sumBalances } from '@/journal/balances';
