@@ -134,6 +134,8 @@ CREATE TABLE "charges" (
 	"gross_usd_cents" bigint,
 	"fee_cents" bigint,
 	"net_cents" bigint,
+	"guarantee_fee_cents" bigint DEFAULT 0 NOT NULL,
+	"repaid_cents" bigint DEFAULT 0 NOT NULL,
 	"refunded_cents" bigint DEFAULT 0 NOT NULL,
 	"consent_text" text,
 	"receipt_action" jsonb,
@@ -211,6 +213,7 @@ CREATE TABLE "disputes" (
 	"reason" text NOT NULL,
 	"amount_cents" bigint NOT NULL,
 	"fee_cents" bigint NOT NULL,
+	"charge_amount_cents" bigint NOT NULL,
 	"status" text NOT NULL,
 	"respond_by" timestamp (3) with time zone NOT NULL,
 	"statement" text DEFAULT '' NOT NULL,
@@ -286,6 +289,26 @@ CREATE TABLE "goals" (
 	"next_sweep_on" date,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	"deleted_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "invoice_payments" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"invoice_id" uuid NOT NULL,
+	"method" text NOT NULL,
+	"charge_id" uuid,
+	"amount_cents" bigint NOT NULL,
+	"reduced_cents" bigint DEFAULT 0 NOT NULL,
+	"repaid_invoice_cents" bigint NOT NULL,
+	"repaid_cents" bigint NOT NULL,
+	"guarantee_fee_cents" bigint NOT NULL,
+	"received_on" date NOT NULL,
+	"is_on_time" boolean NOT NULL,
+	"note" text,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"reversed_at" timestamp (3) with time zone,
+	CONSTRAINT "invoice_payments_chargeId_unique" UNIQUE("charge_id"),
+	CONSTRAINT "invoice_payments_reduction_bound" CHECK ("invoice_payments"."reduced_cents" between 0 and "invoice_payments"."amount_cents")
 );
 --> statement-breakpoint
 CREATE TABLE "invoice_events" (
@@ -410,8 +433,7 @@ CREATE TABLE "plans" (
 	"active" boolean NOT NULL,
 	"stop_reason" text,
 	"stopped_at" timestamp (3) with time zone,
-	"method_label" text NOT NULL,
-	"consented_at" timestamp (3) with time zone NOT NULL,
+	"saved_method_id" uuid NOT NULL,
 	"cancel_token" text NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	CONSTRAINT "plans_cancelToken_unique" UNIQUE("cancel_token")
@@ -440,6 +462,15 @@ CREATE TABLE "protections" (
 	"written_off_at" timestamp (3) with time zone,
 	"ended_at" timestamp (3) with time zone,
 	CONSTRAINT "protections_outstanding_within_funding" CHECK ("protections"."outstanding_cents" between 0 and "protections"."funded_cents")
+);
+--> statement-breakpoint
+CREATE TABLE "retained_identities" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"legal_name" text,
+	"dob" date,
+	"address" jsonb,
+	"identity_ref" text,
+	"deleted_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "staff_decisions" (
@@ -568,20 +599,27 @@ ALTER TABLE "bill_payments" ADD CONSTRAINT "bill_payments_payee_id_payees_id_fk"
 ALTER TABLE "payees" ADD CONSTRAINT "payees_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "payees" ADD CONSTRAINT "payees_biller_id_billers_id_fk" FOREIGN KEY ("biller_id") REFERENCES "public"."billers"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "charges" ADD CONSTRAINT "charges_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "charges" ADD CONSTRAINT "charges_client_id_clients_id_fk" FOREIGN KEY ("client_id") REFERENCES "public"."clients"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "charges" ADD CONSTRAINT "charges_invoice_id_invoices_id_fk" FOREIGN KEY ("invoice_id") REFERENCES "public"."invoices"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "merchant_accounts" ADD CONSTRAINT "merchant_accounts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "payment_requests" ADD CONSTRAINT "payment_requests_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "payment_requests" ADD CONSTRAINT "payment_requests_client_id_clients_id_fk" FOREIGN KEY ("client_id") REFERENCES "public"."clients"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "payment_requests" ADD CONSTRAINT "payment_requests_charge_id_charges_id_fk" FOREIGN KEY ("charge_id") REFERENCES "public"."charges"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "refunds" ADD CONSTRAINT "refunds_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "refunds" ADD CONSTRAINT "refunds_charge_id_charges_id_fk" FOREIGN KEY ("charge_id") REFERENCES "public"."charges"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "saved_methods" ADD CONSTRAINT "saved_methods_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "saved_methods" ADD CONSTRAINT "saved_methods_client_id_clients_id_fk" FOREIGN KEY ("client_id") REFERENCES "public"."clients"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "clients" ADD CONSTRAINT "clients_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "disputes" ADD CONSTRAINT "disputes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "disputes" ADD CONSTRAINT "disputes_charge_id_charges_id_fk" FOREIGN KEY ("charge_id") REFERENCES "public"."charges"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "evidence_files" ADD CONSTRAINT "evidence_files_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "evidence_files" ADD CONSTRAINT "evidence_files_dispute_id_disputes_id_fk" FOREIGN KEY ("dispute_id") REFERENCES "public"."disputes"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "formations" ADD CONSTRAINT "formations_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "goal_movements" ADD CONSTRAINT "goal_movements_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "goal_movements" ADD CONSTRAINT "goal_movements_goal_id_goals_id_fk" FOREIGN KEY ("goal_id") REFERENCES "public"."goals"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "goals" ADD CONSTRAINT "goals_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "invoice_payments" ADD CONSTRAINT "invoice_payments_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "invoice_payments" ADD CONSTRAINT "invoice_payments_invoice_id_invoices_id_fk" FOREIGN KEY ("invoice_id") REFERENCES "public"."invoices"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invoice_events" ADD CONSTRAINT "invoice_events_invoice_id_invoices_id_fk" FOREIGN KEY ("invoice_id") REFERENCES "public"."invoices"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invoice_series" ADD CONSTRAINT "invoice_series_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invoice_series" ADD CONSTRAINT "invoice_series_template_invoice_id_invoices_id_fk" FOREIGN KEY ("template_invoice_id") REFERENCES "public"."invoices"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -595,8 +633,13 @@ ALTER TABLE "notifications" ADD CONSTRAINT "notifications_user_id_users_id_fk" F
 ALTER TABLE "push_tokens" ADD CONSTRAINT "push_tokens_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "plan_runs" ADD CONSTRAINT "plan_runs_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "plan_runs" ADD CONSTRAINT "plan_runs_plan_id_plans_id_fk" FOREIGN KEY ("plan_id") REFERENCES "public"."plans"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "plan_runs" ADD CONSTRAINT "plan_runs_charge_id_charges_id_fk" FOREIGN KEY ("charge_id") REFERENCES "public"."charges"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "plans" ADD CONSTRAINT "plans_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "plans" ADD CONSTRAINT "plans_client_id_clients_id_fk" FOREIGN KEY ("client_id") REFERENCES "public"."clients"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "plans" ADD CONSTRAINT "plans_saved_method_id_saved_methods_id_fk" FOREIGN KEY ("saved_method_id") REFERENCES "public"."saved_methods"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "protections" ADD CONSTRAINT "protections_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "protections" ADD CONSTRAINT "protections_invoice_id_invoices_id_fk" FOREIGN KEY ("invoice_id") REFERENCES "public"."invoices"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "retained_identities" ADD CONSTRAINT "retained_identities_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "staff_decisions" ADD CONSTRAINT "staff_decisions_staff_user_id_users_id_fk" FOREIGN KEY ("staff_user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "staff_decisions" ADD CONSTRAINT "staff_decisions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "staff_sessions" ADD CONSTRAINT "staff_sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -622,7 +665,6 @@ CREATE INDEX "bill_payments_payee_id_send_on_id_index" ON "bill_payments" USING 
 CREATE INDEX "bill_payments_due_index" ON "bill_payments" USING btree ("send_on") WHERE "bill_payments"."status" = 'scheduled';--> statement-breakpoint
 CREATE INDEX "bill_payments_upcoming_index" ON "bill_payments" USING btree ("user_id","send_on","id") WHERE "bill_payments"."status" = 'scheduled';--> statement-breakpoint
 CREATE INDEX "billers_similarity_index" ON "billers" USING gist ("search_name" gist_trgm_ops);--> statement-breakpoint
-CREATE INDEX "billers_prefix_index" ON "billers" USING btree ("search_name" text_pattern_ops);--> statement-breakpoint
 CREATE INDEX "payees_user_id_index" ON "payees" USING btree ("user_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "payees_one_per_account" ON "payees" USING btree ("user_id","biller_id","account_at_biller") WHERE "payees"."removed_at" is null;--> statement-breakpoint
 CREATE INDEX "charges_user_id_created_at_id_index" ON "charges" USING btree ("user_id","created_at","id");--> statement-breakpoint
@@ -647,6 +689,8 @@ CREATE INDEX "goal_movements_goal_id_created_at_id_index" ON "goal_movements" US
 CREATE INDEX "goal_movements_user_id_income_entry_key_index" ON "goal_movements" USING btree ("user_id","income_entry_key");--> statement-breakpoint
 CREATE INDEX "goals_user_id_index" ON "goals" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "goals_next_sweep_on_index" ON "goals" USING btree ("next_sweep_on") WHERE "goals"."next_sweep_on" is not null;--> statement-breakpoint
+CREATE INDEX "invoice_payments_invoice_id_created_at_id_index" ON "invoice_payments" USING btree ("invoice_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "invoice_payments_user_id_method_index" ON "invoice_payments" USING btree ("user_id","method");--> statement-breakpoint
 CREATE INDEX "invoice_events_invoice_id_occurred_at_id_index" ON "invoice_events" USING btree ("invoice_id","occurred_at","id");--> statement-breakpoint
 CREATE INDEX "invoice_series_user_id_index" ON "invoice_series" USING btree ("user_id") WHERE "invoice_series"."next_run_date" is not null;--> statement-breakpoint
 CREATE INDEX "invoice_series_next_run_date_index" ON "invoice_series" USING btree ("next_run_date") WHERE "invoice_series"."next_run_date" is not null;--> statement-breakpoint

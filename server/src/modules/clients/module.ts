@@ -1,3 +1,4 @@
 import type { Module } from '@/modules/module';
+import { clientRoutes } from './routes';
 
-export const clientsModule: Module = {};
+export const clientsModule: Module = { routes: clientRoutes };

@@ -1,3 +1,4 @@
 import type { Module } from '@/modules/module';
+import { rateRoutes } from './routes';
 
-export const ratesModule: Module = {};
+export const ratesModule: Module = { routes: rateRoutes };

@@ -1,0 +1,32 @@
+import { and, eq } from 'drizzle-orm';
+import { createId } from '@/db/columns';
+import type { Database } from '@/db/database';
+import { requireFound } from '@/http/problem';
+import type { NewClient } from './schemas';
+import { clients, type ClientRow } from './tables';
+
+/** Also returns a removed client, because old invoices and charges refer to it. */
+export async function getClientRow(
+  db: Database,
+  { userId, id }: { userId: string; id: string },
+): Promise<ClientRow> {
+  const [client] = await db
+    .select()
+    .from(clients)
+    .where(and(eq(clients.id, id), eq(clients.userId, userId)));
+  return requireFound(client, 'client', id);
+}
+
+/** Creates the client, or replaces the owner's client that has `id` and returns it to the list. */
+export async function saveClient(
+  { db, userId, now }: { db: Database; userId: string; now: Date },
+  { id = createId(), address, ...input }: NewClient,
+): Promise<ClientRow> {
+  const details = { ...input, address: address || null, removedAt: null };
+  const [client] = await db
+    .insert(clients)
+    .values({ ...details, id, userId, createdAt: now })
+    .onConflictDoUpdate({ target: clients.id, set: details, setWhere: eq(clients.userId, userId) })
+    .returning();
+  return requireFound(client, 'client', id);
+}
