@@ -1,3 +1,4 @@
 import type { Module } from '@/modules/module';
+import { homeRoutes } from './routes';
 
-export const homeModule: Module = {};
+export const homeModule: Module = { routes: homeRoutes };
