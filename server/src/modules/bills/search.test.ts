@@ -19,6 +19,7 @@ describe('the full directory', () => {
   test.for([
     ['CITY POWER', 'City Power & Light'],
     ['city power and light', 'City Power & Light'],
+    ['power', 'City Power & Light'],
     ['citty power', 'City Power & Light'],
     ['city pwoer', 'City Power & Light'],
     ['skylrak', 'Skylark Wireless'],

@@ -1,4 +1,4 @@
-import { and, eq, isNotNull, like, lte, sql, type SQL } from 'drizzle-orm';
+import { and, desc, eq, isNotNull, like, lte, or, sql, type SQL } from 'drizzle-orm';
 import type { Database } from '@/db/database';
 import type { Dependencies } from '@/dependencies';
 import { ensureDirectory } from './directory';
@@ -18,13 +18,15 @@ const BILLER_COLUMNS = {
   region: billers.region,
 };
 
-/** Nationwide billers come first. `searchText` is normalized, so it holds no LIKE wildcard. */
-function listByPrefix(db: Database, searchText: string, filter?: SQL): Promise<Biller[]> {
+/** `searchText` is normalized, so it holds no LIKE wildcard. Nationwide billers break ties. */
+function listByWordPrefix(db: Database, searchText: string, filter?: SQL): Promise<Biller[]> {
+  const matchesFirstWord = like(billers.searchName, `${searchText}%`);
+  const matchesLaterWord = like(billers.searchName, `% ${searchText}%`);
   return db
     .select(BILLER_COLUMNS)
     .from(billers)
-    .where(and(filter, like(billers.searchName, `${searchText}%`)))
-    .orderBy(isNotNull(billers.region), billers.searchName)
+    .where(and(filter, or(matchesFirstWord, matchesLaterWord)))
+    .orderBy(desc(matchesFirstWord), isNotNull(billers.region), billers.searchName)
     .limit(RESULT_COUNT);
 }
 
@@ -51,7 +53,7 @@ function listBySimilarity(db: Database, searchText: string, filter?: SQL): Promi
     .orderBy(wholeWordDistance, isNotNull(region), name);
 }
 
-/** Returns the best matches: names that start with the query, then the most similar names. */
+/** Returns the best matches: names with a word that starts with the query, then the most similar names. */
 export async function searchBillers(
   dependencies: Dependencies,
   { query = '', category }: BillerQuery,
@@ -60,7 +62,7 @@ export async function searchBillers(
   const searchText = normalizeBillerName(query);
   const filter = and(eq(billers.isListed, true), category && eq(billers.category, category));
 
-  const prefixMatches = await listByPrefix(dependencies.db, searchText, filter);
+  const prefixMatches = await listByWordPrefix(dependencies.db, searchText, filter);
   if (searchText === '' || prefixMatches.length === RESULT_COUNT) return prefixMatches;
 
   const similarMatches = await listBySimilarity(dependencies.db, searchText, filter);

@@ -23,7 +23,6 @@ export const billers = pgTable(
   (table) => [
     // GiST, not GIN: it returns the nearest names in order, without ranking every match.
     index('billers_similarity_index').using('gist', table.searchName.op('gist_trgm_ops')),
-    index('billers_prefix_index').on(table.searchName.op('text_pattern_ops')),
   ],
 );
 
