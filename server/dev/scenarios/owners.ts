@@ -1,12 +1,10 @@
 import { randomUUID } from 'node:crypto';
-import { eq } from 'drizzle-orm';
-import { getOnlyRow } from '@/db/database';
 import { openAccount } from '@/modules/accounts/opening';
-import { accounts } from '@/modules/accounts/tables';
 import { submitIdentity } from '@/modules/users/identity';
 import type { IdentityInput } from '@/modules/users/schemas';
 import { startSession } from '@/modules/users/sessions';
 import { runUntilIdle, type Sandbox } from '../sandbox';
+import { getAccountRef } from './banking';
 
 export const SAMPLE_IDENTITY: IdentityInput = {
   legalName: 'Nora Vega',
@@ -48,11 +46,8 @@ export async function postDeposit(
   deposit: { accountId: string; amountCents: number; reference?: string; senderName?: string },
 ): Promise<void> {
   const { accountId, amountCents, reference, senderName = 'Direct deposit' } = deposit;
-  const account = getOnlyRow(
-    await sandbox.dependencies.db.select().from(accounts).where(eq(accounts.id, accountId)),
-  );
   await sandbox.fakes.ledger.reportDeposit(
-    { accountRef: account.providerRef ?? '', amountCents, senderName },
+    { accountRef: await getAccountRef(sandbox, accountId), amountCents, senderName },
     reference,
   );
   await runUntilIdle(sandbox);

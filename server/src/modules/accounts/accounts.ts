@@ -26,7 +26,8 @@ const selectAccounts = defineStatement((db) =>
 export async function listAccounts(db: Database, params: { userId: string }): Promise<Account[]> {
   const results = await selectAccounts(db).execute(params);
   return results.map(({ row, availableCents, holdCents, setAsideCents }) => {
-    const { id, kind, name, institution, last4, status, lastSyncedAt } = row;
+    const { id, kind, name, institution, last4, status, lastSyncedAt, needsReconnect, createdAt } =
+      row;
     const balances =
       kind === 'internal'
         ? {
@@ -39,7 +40,19 @@ export async function listAccounts(db: Database, params: { userId: string }): Pr
             availableCents: row.syncedAvailableCents,
             setAsideCents: 0,
           };
-    return { id, kind, name, institution, last4, status, lastSyncedAt, ...balances };
+    return {
+      id,
+      kind,
+      name,
+      institution,
+      last4,
+      status,
+      lastSyncedAt,
+      needsReconnect,
+      isPayoutAccount: row.nextSettlementAt !== null,
+      createdAt,
+      ...balances,
+    };
   });
 }
 
@@ -86,6 +99,49 @@ export async function requireInternalAccount(transaction: OwnerTransaction): Pro
     detail: `userId ${transaction.userId} has no open internal account`,
     userMessage: 'This needs a Paidwick account. Open one to continue.',
   });
+}
+
+/** Throws 409 `account_required` unless the owner has a Paidwick account or a linked bank. */
+export async function requirePayoutAccount({ db, userId }: OwnerTransaction): Promise<void> {
+  const ownerAccounts = await listAccounts(db, { userId });
+  if (ownerAccounts.some(({ status }) => status !== 'opening')) return;
+  throw createConflict({
+    code: 'account_required',
+    detail: `userId ${userId} has no open internal or linked account`,
+    userMessage: 'Open an account or link a bank first, so that you can get paid.',
+  });
+}
+
+/** Names an account as the other party of a transfer: "Harbor Credit Union ··4417". */
+export function formatAccountName(
+  account: Pick<Account, 'kind' | 'name' | 'institution' | 'last4'>,
+): string {
+  return `${account.kind === 'internal' ? account.name : account.institution} ··${account.last4}`;
+}
+
+/** Returns the row of one of the owner's open accounts, or throws 404. */
+export async function getAccountRow(
+  { db, userId }: { db: Database; userId: string },
+  id: string,
+): Promise<AccountRow> {
+  const [account] = await db
+    .select()
+    .from(accounts)
+    .where(and(eq(accounts.id, id), eq(accounts.userId, userId), ne(accounts.status, 'closed')));
+  return requireFound(account, 'account', id);
+}
+
+export async function updateAccount(
+  db: Database,
+  id: string,
+  changes: Partial<AccountRow>,
+): Promise<void> {
+  await db.update(accounts).set(changes).where(eq(accounts.id, id));
+}
+
+export function getProviderRef(account: Pick<AccountRow, 'id' | 'providerRef'>): string {
+  if (account.providerRef) return account.providerRef;
+  throw new Error(`accountId ${account.id} has no providerRef`);
 }
 
 /** Returns the reason that the owner cannot send `amountCents` out, or null when they can. */

@@ -33,6 +33,13 @@ export const accountOpeningOperation = defineOperation<AccountOpeningResult>({
       .update(accounts)
       .set({ status: isOpened ? 'active' : 'closed', providerRef, institution: bankName, last4 })
       .where(eq(accounts.id, operation.subjectId));
+    if (isOpened) {
+      // Income now stays in this account, so automatic payouts to a linked bank end.
+      await transaction.db
+        .update(accounts)
+        .set({ nextSettlementAt: null })
+        .where(eq(accounts.userId, transaction.userId));
+    }
     await notifyOwner(transaction, {
       kind: 'account',
       title: isOpened ? 'Your account is open' : "We couldn't open your account",

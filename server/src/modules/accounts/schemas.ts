@@ -1,5 +1,6 @@
 import { z } from 'zod';
-import { instantField } from '@/http/fields';
+import { LIMITS } from '@shared/limits';
+import { createTextField, dateField, idParamsSchema, instantField } from '@/http/fields';
 import { recordLinkSchema } from '@/http/record-link';
 import { ACCOUNT_KINDS, ACCOUNT_STATUSES, TRANSACTION_STATUSES, TRANSACTION_TYPES } from './tables';
 
@@ -15,6 +16,9 @@ export const accountSchema = z
     availableCents: z.int(),
     setAsideCents: z.int(),
     lastSyncedAt: instantField.nullable(),
+    needsReconnect: z.boolean(),
+    isPayoutAccount: z.boolean(),
+    createdAt: instantField,
   })
   .meta({ id: 'Account' });
 
@@ -37,3 +41,22 @@ export const transactionSchema = z
   .meta({ id: 'Transaction' });
 
 export type Transaction = z.infer<typeof transactionSchema>;
+
+export const accountNumbersSchema = z
+  .object({ routingNumber: z.string(), accountNumber: z.string() })
+  .meta({ id: 'AccountNumbers' });
+
+export const transactionFilterSchema = z.object({
+  direction: z.enum(['in', 'out']).optional(),
+  from: dateField.optional(),
+  to: dateField.optional(),
+  query: createTextField(LIMITS.nameLength).optional(),
+});
+
+export type TransactionFilter = z.output<typeof transactionFilterSchema>;
+
+export const statementParamsSchema = idParamsSchema.extend({
+  month: z.string().regex(/^2\d{3}-(0[1-9]|1[0-2])$/, 'Enter a valid month.'),
+});
+
+export const partnerBankSchema = z.object({ name: z.string() }).meta({ id: 'PartnerBank' });

@@ -1,5 +1,5 @@
-import { sql } from 'drizzle-orm';
-import { index, jsonb, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import { isNotNull, sql, type SQL } from 'drizzle-orm';
+import { boolean, index, jsonb, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 import { centsColumn, idColumn, instantColumn } from '@/db/columns';
 import type { RecordLink } from '@/http/record-link';
 import { ownerColumn } from '@/modules/users/tables';
@@ -36,11 +36,21 @@ export const accounts = pgTable(
     syncedBalanceCents: centsColumn().notNull().default(0),
     syncedAvailableCents: centsColumn().notNull().default(0),
     lastSyncedAt: instantColumn(),
+    syncCursor: text(),
+    /** Null for the Paidwick account, and while a linked bank cannot be read. */
+    nextSyncAt: instantColumn(),
+    needsReconnect: boolean().notNull().default(false),
+    /** Set only on the payout account: the linked bank of an owner with no Paidwick account. */
+    nextSettlementAt: instantColumn(),
     createdAt: instantColumn().notNull(),
   },
   (table) => [
     index().on(table.userId),
     index().on(table.providerRef),
+    index().on(table.nextSyncAt).where(isNotNull(table.nextSyncAt)),
+    uniqueIndex('accounts_one_payout_account_per_owner')
+      .on(table.userId)
+      .where(isNotNull(table.nextSettlementAt)),
     uniqueIndex('accounts_one_internal_per_owner')
       .on(table.userId)
       .where(sql`${table.kind} = 'internal' and ${table.status} <> 'closed'`),
@@ -48,6 +58,11 @@ export const accounts = pgTable(
 );
 
 export type AccountRow = typeof accounts.$inferSelect;
+
+/** Drops case, accents, apostrophes and the symbols of an amount, from rows and queries alike. */
+export function normalizeSearchText(value: SQL): SQL {
+  return sql`lower(regexp_replace(normalize(${value}, nfkd), '[\\u0300-\\u036f\\u2019''$,]', '', 'g'))`;
+}
 
 /** The activity that an owner reads. The journal, not this table, is the source of balances. */
 export const transactions = pgTable(
@@ -70,8 +85,27 @@ export const transactions = pgTable(
     target: jsonb().$type<RecordLink>(),
     occurredAt: instantColumn().notNull(),
     postedAt: instantColumn(),
+    /** The linked bank's own id for a synced row. */
+    externalId: text(),
+    searchText: text().generatedAlwaysAs(
+      normalizeSearchText(
+        sql`description || ' ' || coalesce(detail, '') || ' ' || round(abs(amount_cents) / 100.0, 2)::text`,
+      ),
+    ),
   },
-  (table) => [index().on(table.accountId, table.occurredAt, table.id)],
+  (table) => [
+    index().on(table.accountId, table.occurredAt, table.id),
+    index('transactions_incoming_index')
+      .on(table.accountId, table.occurredAt, table.id)
+      .where(sql`${table.amountCents} > 0`),
+    index().on(table.accountId, table.postedAt).where(isNotNull(table.postedAt)),
+    uniqueIndex().on(table.accountId, table.externalId).where(isNotNull(table.externalId)),
+    index('transactions_search_index').using(
+      'gin',
+      table.accountId,
+      table.searchText.op('gin_trgm_ops'),
+    ),
+  ],
 );
 
 export type TransactionRow = typeof transactions.$inferSelect;
