@@ -4,9 +4,11 @@ import { createPageSchema } from '@/http/pagination';
 import { defineRoute } from '@/http/route';
 import { readUpload } from '@/http/upload';
 import { userSchema } from '@/modules/users/schemas';
+import { deleteOwner } from './deletion';
+import { getDeletionChecklist } from './deletion-checklist';
 import { listDevices, revokeDevice } from './devices';
 import { getLogo, removeLogo, saveLogo, updateProfile } from './profile';
-import { deviceSchema, logoSchema, profileChangesSchema } from './schemas';
+import { deletionChecklistSchema, deviceSchema, logoSchema, profileChangesSchema } from './schemas';
 
 export const settingsRoutes = [
   defineRoute({
@@ -64,5 +66,20 @@ export const settingsRoutes = [
     params: idParamsSchema,
     handle: ({ dependencies, userId, params }) =>
       revokeDevice(dependencies.db, { userId, ...params }),
+  }),
+  defineRoute({
+    operationId: 'getDeletionChecklist',
+    method: 'get',
+    path: '/me/deletion-checklist',
+    access: 'signed-in',
+    response: deletionChecklistSchema,
+    handle: ({ dependencies: { db }, userId }) => getDeletionChecklist({ db, userId }),
+  }),
+  defineRoute({
+    operationId: 'deleteMe',
+    method: 'delete',
+    path: '/me',
+    access: 'signed-in',
+    handle: ({ dependencies, userId }) => deleteOwner(dependencies, userId),
   }),
 ];

@@ -30,3 +30,19 @@ export const deviceSchema = z
   .meta({ id: 'Device' });
 
 export type Device = z.infer<typeof deviceSchema>;
+
+/** Each amount, count and flag blocks the deletion until it is zero or false. */
+export const deletionChecklistSchema = z
+  .object({
+    canDelete: z.boolean(),
+    remainingCents: z.int(),
+    owedCents: z.int(),
+    scheduledPaymentCount: z.int(),
+    pendingItemCount: z.int(),
+    openProtectionCount: z.int(),
+    openDisputeCount: z.int(),
+    isRestricted: z.boolean(),
+  })
+  .meta({ id: 'DeletionChecklist' });
+
+export type DeletionChecklist = z.infer<typeof deletionChecklistSchema>;
