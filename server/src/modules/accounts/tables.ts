@@ -59,7 +59,10 @@ export const accounts = pgTable(
 
 export type AccountRow = typeof accounts.$inferSelect;
 
-/** Drops case, accents, apostrophes and the symbols of an amount, from rows and queries alike. */
+/**
+ * Drops case, accents, apostrophes and the symbols of an amount, from rows and queries alike.
+ * A generated column cannot call `unaccent`, which is not immutable.
+ */
 export function normalizeSearchText(value: SQL): SQL {
   return sql`lower(regexp_replace(normalize(${value}, nfkd), '[\\u0300-\\u036f\\u2019''$,]', '', 'g'))`;
 }
