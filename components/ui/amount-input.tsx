@@ -1,0 +1,60 @@
+import type { ReactElement, Ref } from 'react';
+import { TextInput, View, type TextInputProps } from 'react-native';
+import { useColors } from '@/hooks/use-colors';
+import { mergeClasses } from '@/lib/class-names';
+import { Text } from './text';
+
+export interface AmountInputProps extends TextInputProps {
+  label: string;
+  value: string;
+  prefix?: string;
+  hint?: string;
+  error?: string;
+  ref?: Ref<TextInput>;
+}
+
+const LONG_TEXT_LENGTH = 8;
+const MAXIMUM_TEXT_LENGTH = 20;
+
+/** The large, centred amount at the top of a money form. */
+export function AmountInput({
+  label,
+  value,
+  prefix = '$',
+  hint,
+  error,
+  onChangeText,
+  ...input
+}: AmountInputProps): ReactElement {
+  const colors = useColors();
+  return (
+    <View className="items-center gap-1 py-3">
+      <TextInput
+        aria-label={label}
+        value={value === '' ? '' : prefix + value}
+        onChangeText={(text) => onChangeText?.(text.replaceAll(prefix, ''))}
+        placeholder={`${prefix}0.00`}
+        placeholderTextColor={colors.outline}
+        selectionColor={colors.primary}
+        keyboardType="decimal-pad"
+        maxLength={MAXIMUM_TEXT_LENGTH}
+        maxFontSizeMultiplier={1}
+        style={{ textAlign: 'center' }}
+        className={mergeClasses(
+          'h-[72px] w-full font-inter-extrabold text-foreground outline-none',
+          value.length > LONG_TEXT_LENGTH ? 'text-[34px]' : 'text-[52px]',
+        )}
+        {...input}
+      />
+      <Text
+        role={error ? 'alert' : undefined}
+        aria-live="polite"
+        variant={error ? 'label' : 'caption'}
+        color={error ? 'error' : 'muted'}
+        className="min-h-[18px] text-center"
+      >
+        {error ?? hint}
+      </Text>
+    </View>
+  );
+}

@@ -1,0 +1,57 @@
+import { useEffect, type ReactElement } from 'react';
+import { AccessibilityInfo, Animated, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSlideIn } from '@/hooks/use-slide-in';
+import { useDeviceServices } from '@/lib/device/services';
+import { useToastStore } from '@/lib/stores/toast';
+import { Icon } from './icon';
+import { Text } from './text';
+
+const DURATIONS_MS = { success: 3_000, error: 6_000 };
+
+function ToastCard({
+  message,
+  tone,
+}: {
+  message: string;
+  tone: 'success' | 'error';
+}): ReactElement {
+  const { top } = useSafeAreaInsets();
+  const slideStyle = useSlideIn(-12);
+  return (
+    <Animated.View
+      style={[
+        slideStyle,
+        { position: 'absolute', top: top + 6, left: 20, right: 20, pointerEvents: 'none' },
+      ]}
+    >
+      <View
+        role="status"
+        className="flex-row items-center gap-2.5 rounded-[14px] bg-foreground px-4 py-3"
+      >
+        <Icon name={tone === 'success' ? 'check-circle' : 'error'} size={20} color="background" />
+        <Text variant="row" color="background" className="flex-1">
+          {message}
+        </Text>
+      </View>
+    </Animated.View>
+  );
+}
+
+export function ToastHost(): ReactElement | null {
+  const { haptics } = useDeviceServices();
+  const toast = useToastStore((state) => state.toast);
+
+  useEffect(() => {
+    if (!toast) return;
+    if (toast.tone === 'success') haptics.signalSuccess();
+    AccessibilityInfo.announceForAccessibility(toast.message);
+    const timer = setTimeout(
+      () => useToastStore.setState({ toast: null }),
+      DURATIONS_MS[toast.tone],
+    );
+    return () => clearTimeout(timer);
+  }, [toast, haptics]);
+
+  return toast && <ToastCard key={toast.message} {...toast} />;
+}

@@ -1,0 +1,3 @@
+import type { Reader } from '@/lib/device/reader';
+
+export const fakeReader: Reader = {};

@@ -1,0 +1,5 @@
+<!doctype html>
+<title>Returning to Paidwick</title>
+<script>
+  new BroadcastChannel('session-return').postMessage(location.href);
+</script>

@@ -1,0 +1,71 @@
+import { capture } from '../support/capture';
+import {
+  createEmailAddress,
+  createOwner,
+  createOwnerWithoutAccount,
+  readSignInCode,
+} from '../support/server';
+import { expectText, openApp, pressButton, test } from '../support/test';
+
+test('sign-in and onboarding', async ({ page }) => {
+  const email = createEmailAddress('nora');
+  await openApp(page);
+  await expectText(page, 'Demo, no real money');
+  await capture(page, 'auth/01-welcome');
+
+  await page.getByLabel('Email').fill(email);
+  await pressButton(page, 'Continue');
+  await page.getByLabel('Six-digit code').fill('000000');
+  await expectText(page, "That code isn't right");
+  await capture(page, 'auth/02-code-refused');
+
+  await page.getByLabel('Six-digit code').fill(await readSignInCode(email));
+  await page.getByLabel('Legal name').fill('Nora Vega');
+  await pressButton(page, 'Continue');
+  await capture(page, 'auth/03-personal-invalid');
+
+  await pressButton(page, /Date of birth/);
+  await pressButton(page, 'Done');
+  await page.getByLabel('SSN or ITIN').fill('123-45-6789');
+  await pressButton(page, 'Continue');
+  await page.getByLabel('Street address').fill('418 Alder Street');
+  await page.getByLabel('City').fill('Portland');
+  await page.getByRole('combobox', { name: 'State' }).selectOption('OR');
+  await page.getByLabel('ZIP code').fill('97205');
+  await capture(page, 'auth/04-address');
+
+  await pressButton(page, 'Continue');
+  await page.getByLabel('Business name').fill('Vega Studio');
+  await page.getByLabel('Phone').fill('+1 503 555 0142');
+  await capture(page, 'auth/05-business');
+
+  await pressButton(page, 'Verify my identity');
+  await expectText(page, "You're verified");
+  await capture(page, 'auth/06-approved');
+
+  await pressButton(page, 'Not now');
+  await expectText(page, 'Invoices');
+  await capture(page, 'auth/07-first-home');
+});
+
+test('identity review states', async ({ page }) => {
+  await openApp(page, await createOwnerWithoutAccount('123-45-2222'));
+  await expectText(page, "We're checking your details");
+  await capture(page, 'auth/08-pending');
+
+  await openApp(page, await createOwnerWithoutAccount('123-45-9999'));
+  await expectText(page, 'support@paidwick.example');
+  await capture(page, 'auth/09-rejected');
+});
+
+test('lock states', async ({ page }) => {
+  const owner = await createOwner();
+  await openApp(page, owner, '/', { 'dev.unlock': 'cancel' });
+  await expectText(page, 'Paidwick is locked');
+  await capture(page, 'auth/10-locked');
+
+  await page.evaluate(() => localStorage.setItem('dev.unlock', 'no-passcode'));
+  await pressButton(page, 'Unlock');
+  await expectText(page, 'Set a passcode to continue');
+  await capture(page, 'auth/11-no-passcode');
+});
