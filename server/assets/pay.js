@@ -1,3 +1,5 @@
+/* global clearTimeout, document, fetch, location, setTimeout, URL, window */
+
 const CONFIRMATION_RELOAD_MS = 4_000;
 const TOKENIZE_TIMEOUT_MS = 15_000;
 const CONNECTION_MESSAGE = "We couldn't connect. Check your connection and try again.";

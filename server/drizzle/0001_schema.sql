@@ -464,6 +464,15 @@ CREATE TABLE "protections" (
 	CONSTRAINT "protections_outstanding_within_funding" CHECK ("protections"."outstanding_cents" between 0 and "protections"."funded_cents")
 );
 --> statement-breakpoint
+CREATE TABLE "matched_operations" (
+	"operation_id" uuid PRIMARY KEY NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "reconciled_statements" (
+	"provider" text PRIMARY KEY NOT NULL,
+	"last_date" date NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "retained_identities" (
 	"user_id" uuid PRIMARY KEY NOT NULL,
 	"legal_name" text,
@@ -639,6 +648,7 @@ ALTER TABLE "plans" ADD CONSTRAINT "plans_client_id_clients_id_fk" FOREIGN KEY (
 ALTER TABLE "plans" ADD CONSTRAINT "plans_saved_method_id_saved_methods_id_fk" FOREIGN KEY ("saved_method_id") REFERENCES "public"."saved_methods"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "protections" ADD CONSTRAINT "protections_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "protections" ADD CONSTRAINT "protections_invoice_id_invoices_id_fk" FOREIGN KEY ("invoice_id") REFERENCES "public"."invoices"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "matched_operations" ADD CONSTRAINT "matched_operations_operation_id_provider_operations_id_fk" FOREIGN KEY ("operation_id") REFERENCES "public"."provider_operations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "retained_identities" ADD CONSTRAINT "retained_identities_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "staff_decisions" ADD CONSTRAINT "staff_decisions_staff_user_id_users_id_fk" FOREIGN KEY ("staff_user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "staff_decisions" ADD CONSTRAINT "staff_decisions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -650,6 +660,7 @@ ALTER TABLE "logos" ADD CONSTRAINT "logos_user_id_users_id_fk" FOREIGN KEY ("use
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "discrepancies" ADD CONSTRAINT "discrepancies_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "provider_operations" ADD CONSTRAINT "provider_operations_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "postings_deposit_index" ON "postings" USING btree ("entry_key") WHERE "postings"."entry_key" like 'deposit:%';--> statement-breakpoint
 CREATE INDEX "accounts_user_id_index" ON "accounts" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "accounts_provider_ref_index" ON "accounts" USING btree ("provider_ref");--> statement-breakpoint
 CREATE INDEX "accounts_next_sync_at_index" ON "accounts" USING btree ("next_sync_at") WHERE "accounts"."next_sync_at" is not null;--> statement-breakpoint

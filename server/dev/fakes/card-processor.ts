@@ -5,6 +5,7 @@ import type { CardProcessor, ChargeRequest, ChargeResult } from '@/providers/car
 import type { ProviderResult } from '@/providers/provider';
 import { createFakeCardDisputes, type FakeCardDisputes } from './card-disputes';
 import type { Fake, FakeKit } from './kit';
+import { openMovements } from './movements';
 import {
   openPaymentMethods,
   parseReaderToken,
@@ -69,8 +70,8 @@ function findDeclineReason(
 
 export function createFakeCardProcessor(kit: FakeKit): FakeCardProcessor {
   const methods = openPaymentMethods(kit);
-  const charges = kit.openCollection<StoredCharge>('cardProcessor.charges');
-  const refunds = kit.openCollection<StoredRefund>('cardProcessor.refunds');
+  const charges = openMovements<StoredCharge>(kit, 'cardProcessor.charges');
+  const refunds = openMovements<StoredRefund>(kit, 'cardProcessor.refunds');
 
   async function acceptCharge(request: ChargeRequest, isDeclined: boolean): Promise<StoredCharge> {
     const { operationId, amountCents, currency, token } = request;
@@ -154,6 +155,10 @@ export function createFakeCardProcessor(kit: FakeKit): FakeCardProcessor {
         return refund;
       }),
     findRefund: (operationId) => refunds.find(operationId),
+    listStatementLines: async (date) => [
+      ...(await charges.listLines(date)),
+      ...(await refunds.listLines(date)),
+    ],
     reportBankOutcome,
     async listReceivedCharges() {
       return (await charges.list()).map(({ value: { amountCents, currency } }) => ({

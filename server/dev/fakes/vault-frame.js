@@ -1,3 +1,5 @@
+/* global document, fetch, FormData, location, parent, ResizeObserver, window */
+
 const form = document.querySelector('form');
 const inputs = [...form.querySelectorAll('input')];
 

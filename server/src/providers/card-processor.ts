@@ -1,6 +1,6 @@
 import type { Currency } from '@shared/currencies';
 import type { CardDisputes } from './card-disputes';
-import type { EventSource, ProviderResult } from './provider';
+import type { EventSource, ProviderResult, StatementSource } from './provider';
 import type { VaultFieldSet } from './vault';
 
 export interface Merchant {
@@ -33,7 +33,7 @@ export interface ChargeResult extends ProviderResult {
  * Takes card and bank payments. A card charge is final at once. A bank charge stays `processing`
  * for days, and can be `returned` after it succeeded. Each change emits an `operation` event.
  */
-export interface CardProcessor extends EventSource, CardDisputes {
+export interface CardProcessor extends EventSource, StatementSource, CardDisputes {
   /** Repeating an `ownerId` returns the same merchant. */
   createMerchant(request: { ownerId: string; businessName: string }): Promise<Merchant>;
   /** Lists the ways in which a client can pay. The list is empty for a sanctioned country. */

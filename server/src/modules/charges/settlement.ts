@@ -9,6 +9,7 @@ import {
   reverseOnlinePayment,
 } from '@/modules/invoice-payments/online-payments';
 import { buildPayLink, getInvoiceRow } from '@/modules/invoices/invoice-rows';
+import { addInvoiceEvent } from '@/modules/invoices/timeline';
 import { notifyOwner } from '@/modules/notifications/notifications';
 import { calculateProcessingFeeCents } from '@/policy';
 import type { ChargeResult } from '@/providers/card-processor';
@@ -165,9 +166,11 @@ export async function applyChargeResult(
   const { db, userId } = transaction;
   const { providerRef, instrument } = result;
   await updateCharge(transaction, chargeId, { providerRef, ...instrument });
-  if (result.status === 'processing') return;
-
   const charge = await getCharge(db, { userId, id: chargeId });
-  if (result.status === 'succeeded') await settleCharge(transaction, charge, result.usdRate);
-  else await failCharge(transaction, charge, result);
+  if (result.status === 'succeeded') return settleCharge(transaction, charge, result.usdRate);
+  if (result.status !== 'processing') return failCharge(transaction, charge, result);
+  if (charge.invoiceId) {
+    const detail = `${formatAmount(charge.amountCents, charge.currency)} from ${charge.methodLabel}`;
+    await addInvoiceEvent(transaction, charge.invoiceId, 'payment_processing', detail);
+  }
 }
