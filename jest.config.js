@@ -1,5 +1,8 @@
 const { transformIgnorePatterns } = require('jest-expo/jest-preset');
 
+// Dates render in the phone's zone. One that differs from UTC exposes date arithmetic done in UTC.
+process.env.TZ = 'America/New_York';
+
 const UNTRANSPILED_PACKAGES = ['nativewind', '@shopify/flash-list'];
 
 function createProject(platform) {

@@ -2,7 +2,8 @@ import { defineConfig } from '@hey-api/openapi-ts';
 
 export default defineConfig({
   input: './server/openapi.json',
-  output: 'lib/api/generated',
+  // Cleaning deletes the directory, which a running Metro does not notice being recreated.
+  output: { path: 'lib/api/generated', clean: false },
   plugins: [
     { name: '@hey-api/client-axios', throwOnError: true },
     '@hey-api/typescript',

@@ -1,23 +1,21 @@
 import { useEffect, useState } from 'react';
-import { Animated, Easing, Platform, type ViewStyle } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
+import { AccessibilityInfo, Animated, Easing, Platform, type ViewStyle } from 'react-native';
 
 const DURATION_MS = 220;
 const USES_NATIVE_DRIVER = Platform.select({ native: true, default: false });
 
 /** A style that fades a view in from `distance` points below, unless motion is reduced. */
 export function useSlideIn(distance: number): Animated.WithAnimatedObject<ViewStyle> {
-  const isMotionReduced = useReducedMotion();
-  const [progress] = useState(() => new Animated.Value(isMotionReduced ? 1 : 0));
+  const [progress] = useState(() => new Animated.Value(0));
   useEffect(() => {
-    const animation = Animated.timing(progress, {
-      toValue: 1,
-      duration: DURATION_MS,
-      easing: Easing.out(Easing.cubic),
-      useNativeDriver: USES_NATIVE_DRIVER,
-    });
-    animation.start();
-    return () => animation.stop();
+    void AccessibilityInfo.isReduceMotionEnabled().then((isMotionReduced) =>
+      Animated.timing(progress, {
+        toValue: 1,
+        duration: isMotionReduced ? 0 : DURATION_MS,
+        easing: Easing.out(Easing.cubic),
+        useNativeDriver: USES_NATIVE_DRIVER,
+      }).start(),
+    );
   }, [progress]);
   return {
     opacity: progress,

@@ -10,12 +10,6 @@ import { useBottomInset } from './screen';
 import { ListSkeleton } from './skeleton';
 import { Text } from './text';
 
-/** Spread into `useInfiniteQuery` after the generated `…InfiniteOptions`. */
-export const PAGING_OPTIONS = {
-  initialPageParam: {},
-  getNextPageParam: (page: { nextCursor: string | null }) => page.nextCursor,
-};
-
 interface PagedListProps<Item> {
   query: QueryState & {
     data: InfiniteData<{ items: Item[] }> | undefined;

@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { Picker } from '@react-native-picker/picker';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { buildProblemReply } from '../fixtures/responses';
 import { buildSession, buildUser } from '../fixtures/users';
 import {
@@ -55,4 +56,49 @@ test.each([
   await pressButton('Back');
 
   expect(screen.getByLabelText('Email')).toHaveDisplayValue('nora@example.com');
+});
+
+async function submitIdentity() {
+  await renderApp('/', { user: buildUser({ kycStatus: 'pending', identitySubmittedAt: null }) });
+  await typeText('Legal name', 'Zoë O’Neill-Núñez');
+  await pressButton(/Date of birth/);
+  await typeText('Date picker', '1962-03-09');
+  await typeText('SSN or ITIN', '123 45 6789');
+  await pressButton('Continue');
+  await typeText('Street address', '418 Alder Street');
+  await typeText('City', 'Portland');
+  await pressButton(/State/);
+  fireEvent(screen.UNSAFE_getByType(Picker), 'valueChange', 'OR');
+  await typeText('ZIP code', '97205');
+  await pressButton('Continue');
+  await pressButton('Verify my identity');
+}
+
+test('offers to open or link an account once identity is approved', async () => {
+  api.onPost('/me/identity').reply(200, buildUser());
+  api.onGet('/me').reply(200, buildUser());
+
+  await submitIdentity();
+
+  expect(await screen.findByRole('button', { name: 'Open account' })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Link existing bank' })).toBeOnTheScreen();
+});
+
+test('returns to the refused field and keeps what was typed', async () => {
+  api
+    .onPost('/me/identity')
+    .reply(...buildProblemReply(422, 'under_minimum_age', 'You must be 18 or older.', 'dob'));
+
+  await submitIdentity();
+
+  expect(await screen.findByText('You must be 18 or older.')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Legal name')).toHaveDisplayValue('Zoë O’Neill-Núñez');
+});
+
+test('shows the support address to a rejected owner', async () => {
+  api.onGet('/service-info').reply(200, { isDemo: false, supportEmail: 'help@example.com' });
+
+  await renderApp('/', { user: buildUser({ kycStatus: 'rejected' }) });
+
+  expect(await screen.findByText(/Write to help@example.com/)).toBeOnTheScreen();
 });

@@ -59,7 +59,6 @@ beforeEach(async () => {
 
 // The cache's writer is throttled by a fake timer, which must fire before the timers are replaced.
 afterEach(async () => {
-  screen.unmount?.();
   await jest.advanceTimersByTimeAsync(CACHE_WRITE_DELAY_MS);
 });
 
