@@ -8,6 +8,7 @@ const WORKER_CONCURRENCY = 4;
 // Times are UTC. Due work selects rows by date, so a missed minute needs no backfill.
 const CRONTAB = `
 * * * * * run_due_work ?max=1&jobKey=run_due_work
+5 * * * * reconcile_statements ?max=3&jobKey=reconcile_statements
 15 8 * * * check_invariants ?fill=1d
 45 8 * * * delete_expired_rows
 `;

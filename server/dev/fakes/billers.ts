@@ -2,6 +2,7 @@ import type { Billers, BillPaymentRequest } from '@/providers/billers';
 import type { ProviderResult } from '@/providers/provider';
 import { buildBillerDirectory } from './biller-directory';
 import type { Fake, FakeKit } from './kit';
+import { openMovements } from './movements';
 
 export interface FakeBillers extends Billers, Fake {
   /** The biller sends a delivered payment back. */
@@ -21,7 +22,7 @@ function findFailureReason(request: BillPaymentRequest, isDeclined: boolean): st
 }
 
 export function createFakeBillers(kit: FakeKit): FakeBillers {
-  const payments = kit.openCollection<StoredPayment>('billers.payments');
+  const payments = openMovements<StoredPayment>(kit, 'billers.payments');
 
   return {
     verifyEvent: kit.verifyEvent,
@@ -40,6 +41,7 @@ export function createFakeBillers(kit: FakeKit): FakeBillers {
         });
       }),
     findPayment: (operationId) => payments.find(operationId),
+    listStatementLines: (date) => payments.listLines(date),
     async returnPayment(operationId) {
       await payments.update(
         operationId,

@@ -6,6 +6,7 @@ import type { AccountOpeningResult, AchTransferRequest, Deposit, Ledger } from '
 import type { ProviderResult } from '@/providers/provider';
 import { calculateBalances, deriveDigits, openExternalBanks } from './external-banks';
 import type { Fake, FakeKit } from './kit';
+import { openMovements } from './movements';
 
 export interface FakeLedger extends Ledger, Fake {
   /** Reports a posted deposit. Repeating a `reference` repeats the event, not the deposit. */
@@ -24,8 +25,8 @@ const REJECTION_REASON = 'The other bank rejected this transfer.';
 
 export function createFakeLedger(kit: FakeKit): FakeLedger {
   const openings = kit.openCollection<AccountOpeningResult>('ledger.openings');
-  const deposits = kit.openCollection<Deposit>('ledger.deposits');
-  const achTransfers = kit.openCollection<AchTransfer>('ledger.achTransfers');
+  const deposits = openMovements<Deposit>(kit, 'ledger.deposits');
+  const achTransfers = openMovements<AchTransfer>(kit, 'ledger.achTransfers');
   const closures = kit.openCollection('ledger.closures');
   const banks = openExternalBanks(kit);
 
@@ -101,6 +102,10 @@ export function createFakeLedger(kit: FakeKit): FakeLedger {
         }),
       ),
     findAchTransfer: (operationId) => achTransfers.find(operationId),
+    listStatementLines: async (date) => [
+      ...(await achTransfers.listLines(date)),
+      ...(await deposits.listLines(date, 'deposit')),
+    ],
     async rejectAchTransfer(operationId) {
       const transfer = await achTransfers.get(operationId);
       if (transfer.status === 'failed' || transfer.status === 'returned') return;

@@ -2,6 +2,7 @@ import { sql } from 'drizzle-orm';
 import {
   check,
   foreignKey,
+  index,
   json,
   pgTable,
   primaryKey,
@@ -60,6 +61,9 @@ export const postings = pgTable(
       columns: [table.userId, table.entryKey],
       foreignColumns: [journalEntries.userId, journalEntries.entryKey],
     }),
+    index('postings_deposit_index')
+      .on(table.entryKey)
+      .where(sql`${table.entryKey} like 'deposit:%'`),
     check('postings_positive_amount', sql`${table.amountCents} between 1 and 9007199254740991`),
     check('postings_distinct_accounts', sql`${table.source} <> ${table.destination}`),
   ],

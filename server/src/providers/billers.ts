@@ -1,5 +1,5 @@
 import type { BillerCategory } from '@shared/bills';
-import type { EventSource, ProviderResult } from './provider';
+import type { EventSource, ProviderResult, StatementSource } from './provider';
 
 export interface DirectoryEntry {
   /** Stable across directory versions. */
@@ -21,7 +21,7 @@ export interface BillPaymentRequest {
 }
 
 /** The bill-pay network. It sends an `operation` event when a payment's status changes. */
-export interface Billers extends EventSource {
+export interface Billers extends EventSource, StatementSource {
   /** Returns every biller that can be paid now. */
   listBillers(): Promise<DirectoryEntry[]>;
   sendPayment(request: BillPaymentRequest): Promise<ProviderResult>;

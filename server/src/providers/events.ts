@@ -1,7 +1,7 @@
 import type { IncomingHttpHeaders } from 'node:http';
 import express, { Router } from 'express';
 import { z } from 'zod';
-import { runTransaction } from '@/db/database';
+import { runTransaction, type Database } from '@/db/database';
 import type { Dependencies } from '@/dependencies';
 import { createProblem } from '@/http/problem';
 import { parseInput } from '@/http/validation';
@@ -18,6 +18,10 @@ export interface EventHandler {
 }
 
 const EVENT_JOB_NAME = 'process_provider_event';
+
+export function enqueueEventProcessing(db: Database, event: ProviderEvent): Promise<void> {
+  return enqueueJob(db, EVENT_JOB_NAME, event);
+}
 
 /** Verifies a webhook request, stores its event once and queues its processing. */
 export async function receiveProviderEvent(
@@ -45,7 +49,7 @@ export async function receiveProviderEvent(
       })
       .onConflictDoNothing()
       .returning();
-    if (insertedRows.length > 0) await enqueueJob(db, EVENT_JOB_NAME, event);
+    if (insertedRows.length > 0) await enqueueEventProcessing(db, event);
   });
 }
 

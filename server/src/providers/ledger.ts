@@ -1,4 +1,4 @@
-import type { EventSource, ProviderResult } from './provider';
+import type { EventSource, ProviderResult, StatementSource } from './provider';
 
 export interface AccountOpeningResult extends ProviderResult {
   /** Name of the FDIC-insured partner bank. */
@@ -28,7 +28,7 @@ export interface AchTransferRequest {
 }
 
 /** The partner bank. Its `deposit` event carries a deposit's reference. */
-export interface Ledger extends EventSource {
+export interface Ledger extends EventSource, StatementSource {
   /** Name of the FDIC-insured bank at which new accounts are opened. */
   getBankName(): Promise<string>;
   openAccount(request: {

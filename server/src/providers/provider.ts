@@ -23,3 +23,18 @@ export interface EventSource {
   /** Returns the event in a webhook request, or null when its signature is invalid. */
   verifyEvent(body: Buffer, headers: IncomingHttpHeaders): ProviderEvent | null;
 }
+
+/** One movement of money in a provider's own books. */
+export interface StatementLine {
+  /** `operation`, whose `ref` is our operation id, or `deposit`, whose `ref` is the bank's. */
+  type: 'operation' | 'deposit';
+  ref: string;
+  /** In the currency that the movement was requested in. */
+  amountCents: number;
+  status: ProviderResult['status'];
+}
+
+export interface StatementSource {
+  /** Lists the movements that reached their current status on `date`, in UTC. */
+  listStatementLines(date: string): Promise<StatementLine[]>;
+}

@@ -6,8 +6,6 @@ export interface PushMessage {
   platform: (typeof PUSH_PLATFORMS)[number];
   title: string;
   body: string;
-  /** The owner's unread count, for the app icon. */
-  badgeCount: number;
   /** Must reach the app as the notification's `content.data`. */
   data: Record<string, string>;
 }

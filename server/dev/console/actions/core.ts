@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { reconcileStatements } from '@/modules/reconciliation/reconciliation';
 import { FAULT_MODES } from '../../fakes/kit';
 import { defineAction } from '../action';
 
@@ -17,5 +18,11 @@ export const coreActions = [
     title: "Fail a partner's next call",
     body: z.object({ call: z.string(), mode: z.enum(FAULT_MODES) }),
     run: ({ kit }, fault) => kit.addFault(fault),
+  }),
+  defineAction({
+    path: '/reconciliations',
+    title: "Reconcile the partners' statements",
+    body: z.object({}),
+    run: ({ dependencies }) => reconcileStatements(dependencies),
   }),
 ];

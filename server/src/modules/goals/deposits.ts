@@ -7,6 +7,10 @@ import { notifyOwner } from '@/modules/notifications/notifications';
 import type { EventHandler } from '@/providers/events';
 import { creditIncome } from './income';
 
+export function getDepositEntryKey(depositRef: string): string {
+  return `deposit:${depositRef}`;
+}
+
 /** The partner bank reports a posted deposit. It lives here because a deposit triggers sweeps. */
 export const depositEventHandler: EventHandler = {
   type: 'deposit',
@@ -24,7 +28,7 @@ export const depositEventHandler: EventHandler = {
       const isCredited = await creditIncome(
         transaction,
         {
-          entryKey: `deposit:${depositRef}`,
+          entryKey: getDepositEntryKey(depositRef),
           postings: [{ source: 'bank_settlement', destination: 'available', amountCents }],
         },
         { type: 'deposit', description: senderName, detail: 'Deposit' },

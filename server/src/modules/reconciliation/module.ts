@@ -1,3 +1,4 @@
 import type { Module } from '@/modules/module';
+import { reconciliationJob } from './reconciliation';
 
-export const reconciliationModule: Module = {};
+export const reconciliationModule: Module = { jobs: [reconciliationJob] };

@@ -1,3 +1,90 @@
+import { Router } from 'express';
+import type { ReactElement } from 'react';
+import { formatLongInstant } from '@/dates';
+import type { Dependencies } from '@/dependencies';
+import {
+  countOpenDiscrepancies,
+  listOpenDiscrepancies,
+  resolveDiscrepancy,
+  type OpenDiscrepancy,
+} from '@/modules/reconciliation/review';
+import { POLICY } from '@/policy';
+import { EmptyState, QUEUE_ROW_COUNT, QueueCard } from './components';
+import { createDecisionHandler, DecisionForm } from './decisions';
+import { sendStaffPage } from './layout';
+import { OwnerLink } from './owner-facts';
 import type { StaffSection } from './section';
 
-export const discrepancySections: StaffSection[] = [];
+const KIND_TITLES = {
+  contradiction: 'Conflicting report',
+  invariant: 'Journal imbalance',
+  statement: 'Statement difference',
+  stuck_operation: 'Stuck operation',
+};
+
+function DiscrepancyCard({ discrepancy, owner }: OpenDiscrepancy): ReactElement {
+  const action = `/staff/reconciliation/${discrepancy.id}/resolve`;
+  return (
+    <QueueCard
+      title={KIND_TITLES[discrepancy.kind]}
+      subtitle={
+        <>
+          Found {formatLongInstant(discrepancy.createdAt, POLICY.bank.timeZone)}
+          {owner && (
+            <>
+              {' '}
+              for <OwnerLink owner={owner} />
+            </>
+          )}
+        </>
+      }
+    >
+      <p>{discrepancy.detail}</p>
+      <DecisionForm
+        hint="Required. Say what you found and did."
+        choices={[{ label: 'Mark resolved', action, requiresReason: true }]}
+      />
+    </QueueCard>
+  );
+}
+
+function createRouter(dependencies: Dependencies): Router {
+  return Router()
+    .get('/', async (_request, response) => {
+      const items = await listOpenDiscrepancies(dependencies.db, QUEUE_ROW_COUNT);
+      await sendStaffPage(response, {
+        title: 'Reconciliation',
+        description:
+          "Where our books and a partner's differ, and calls to a partner that never finished.",
+        content: (
+          <>
+            {items.length === 0 && (
+              <EmptyState
+                title="The books agree"
+                message="Nothing differs from the partners' statements."
+              />
+            )}
+            {items.map((item) => (
+              <DiscrepancyCard key={item.discrepancy.id} {...item} />
+            ))}
+          </>
+        ),
+      });
+    })
+    .post(
+      '/:id/resolve',
+      createDecisionHandler(async (decision) => {
+        await resolveDiscrepancy(dependencies, decision);
+        return 'Marked as resolved.';
+      }),
+    );
+}
+
+export const discrepancySections: StaffSection[] = [
+  {
+    path: '/reconciliation',
+    title: 'Reconciliation',
+    countWaiting: countOpenDiscrepancies,
+    createRouter,
+  },
+];
