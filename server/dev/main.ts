@@ -46,7 +46,7 @@ function findNetworkAddress(): string {
 async function runPartnerLoop(sandbox: Sandbox, signal: AbortSignal): Promise<void> {
   while (!signal.aborted) {
     await runUntilIdle(sandbox).catch((error: unknown) =>
-      sandbox.dependencies.logger.error({ err: error }),
+      sandbox.dependencies.logger.error({ err: error }, 'partner loop failed'),
     );
     await sleep(PARTNER_TICK_MS, undefined, { signal }).catch(() => undefined);
   }

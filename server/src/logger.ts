@@ -12,5 +12,18 @@ function serializeError(error: unknown): Record<string, unknown> {
 }
 
 export function createLogger(level: string, destination?: DestinationStream): Logger {
-  return pino({ level, serializers: { err: serializeError } }, destination);
+  return pino(
+    {
+      level,
+      serializers: { err: serializeError },
+      hooks: {
+        // Without a message, pino logs `err.message` as the message and bypasses the serializer.
+        logMethod(args, writeLog) {
+          const lacksMessage = typeof args[0] === 'object' && args[1] === undefined;
+          writeLog.apply(this, lacksMessage ? [args[0], ''] : args);
+        },
+      },
+    },
+    destination,
+  );
 }

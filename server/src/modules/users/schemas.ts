@@ -69,7 +69,7 @@ export const verificationSchema = z.object({
   deviceName: createTextField(LIMITS.nameLength).optional(),
 });
 
-export const refreshSchema = z.object({ refreshToken: z.string().max(200) });
+export const refreshSchema = z.object({ refreshToken: createTextField(200) });
 
 export const sessionSchema = z
   .object({ accessToken: z.string(), refreshToken: z.string(), user: userSchema })
