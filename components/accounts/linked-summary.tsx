@@ -1,0 +1,83 @@
+import { router } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AmountHero } from '@/components/ui/amount-hero';
+import { Badge } from '@/components/ui/badge';
+import { Notice } from '@/components/ui/notice';
+import { QuickActions, type QuickAction } from '@/components/ui/quick-actions';
+import { useLinkedBankActions } from '@/hooks/accounts/use-linked-bank-actions';
+import { formatSyncTime } from '@/lib/accounts';
+import type { Account } from '@/lib/api/generated';
+import { goBack } from '@/lib/navigation';
+import { useIsOffline } from '@/lib/stores/connection';
+import { formatAmount } from '@/shared/amounts';
+import { LinkedBankMenu } from './linked-bank-menu';
+
+/** The top of a linked bank's screen. */
+export function LinkedSummary({
+  account,
+  exportAction,
+}: {
+  account: Account;
+  exportAction: QuickAction;
+}): ReactElement {
+  const { t } = useTranslation();
+  const isOffline = useIsOffline();
+  const { isSyncing, syncAccount, reconnectAccount } = useLinkedBankActions(account);
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
+  const cannotRead = isOffline || account.needsReconnect;
+  return (
+    <>
+      <AmountHero
+        label={t('accounts.detail.bankAvailable')}
+        amountCents={account.availableCents}
+        caption={t('accounts.detail.balanceCaption', {
+          balance: formatAmount(account.balanceCents),
+        })}
+      >
+        <Badge label={t('accounts.linked.readMostly')} />
+        <Badge
+          label={formatSyncTime(account)}
+          tone={account.needsReconnect ? 'warning' : 'muted'}
+        />
+        {account.isPayoutAccount && <Badge label={t('accounts.linked.payouts')} tone="primary" />}
+      </AmountHero>
+      {account.needsReconnect && (
+        <Notice
+          tone="warning"
+          title={t('accounts.linked.reconnectTitle')}
+          body={t('accounts.linked.reconnectBody')}
+          action={{ label: t('accounts.linked.reconnect'), onPress: reconnectAccount }}
+        />
+      )}
+      <QuickActions
+        actions={[
+          {
+            icon: 'swap-horiz',
+            label: t('accounts.transfer'),
+            isDisabled: cannotRead,
+            onPress: () => router.push(`/transfers/new?from=${account.id}`),
+          },
+          {
+            icon: 'sync',
+            label: t(isSyncing ? 'accounts.linked.syncing' : 'accounts.linked.sync'),
+            isDisabled: cannotRead || isSyncing,
+            onPress: syncAccount,
+          },
+          exportAction,
+          {
+            icon: 'more-horiz',
+            label: t('accounts.money.manage'),
+            onPress: () => setIsMenuOpen(true),
+          },
+        ]}
+      />
+      <LinkedBankMenu
+        account={account}
+        isOpen={isMenuOpen}
+        onClose={() => setIsMenuOpen(false)}
+        onRemoved={goBack}
+      />
+    </>
+  );
+}

@@ -1,0 +1,46 @@
+import type { Tone } from '@/constants/tones';
+import { formatAmount } from '@/shared/amounts';
+import type { Account, ArrivalEstimate, Transfer } from './api/generated';
+import { formatShortDate } from './dates';
+import { i18n } from './i18n';
+
+type ShownStatus = Transfer['status'] | 'returned';
+
+export const TRANSFER_STATUS_TONES: Record<ShownStatus, Tone> = {
+  scheduled: 'primary',
+  processing: 'warning',
+  completed: 'success',
+  failed: 'error',
+  returned: 'error',
+  cancelled: 'muted',
+};
+
+/** A transfer that failed after it arrived was returned by a bank. */
+export function getShownStatus({ status, completedAt }: Transfer): ShownStatus {
+  return status === 'failed' && completedAt ? 'returned' : status;
+}
+
+/** "Jan 12 to Jan 14", or the typical duration while there is no estimate. */
+export function formatArrival(estimate: ArrivalEstimate | undefined): string {
+  if (!estimate) return i18n.t('transfers.typicalArrival');
+  return i18n.t('transfers.dateRange', {
+    earliest: formatShortDate(estimate.earliestArrivalOn),
+    latest: formatShortDate(estimate.latestArrivalOn),
+  });
+}
+
+/** Returns why the server would refuse a transfer from `source`, judged by the last known state. */
+export function findTransferProblem(
+  source: Account,
+  amountCents: number | null,
+  isScheduled: boolean,
+): string | undefined {
+  if (source.status === 'frozen') return i18n.t('transfers.form.frozen');
+  if (isScheduled) return undefined;
+  if (source.needsReconnect)
+    return i18n.t('transfers.form.reconnect', { name: source.institution });
+  if (amountCents === null || amountCents <= source.availableCents) return undefined;
+  return i18n.t('transfers.form.insufficientFunds', {
+    amount: formatAmount(source.availableCents),
+  });
+}
