@@ -21,7 +21,7 @@ const TIMELINE_CSS = `
 .lines { margin-top: 28pt; }
 .lines td:first-child { width: 40%; }
 .lines td + td { text-align: left; white-space: normal; }
-footer { border-top: 0; }
+footer { margin-top: 16pt; border-top: 0; }
 `;
 
 /** The HTML of the timeline that goes to the card network as dispute evidence. */
