@@ -4,7 +4,7 @@ import type { Dependencies } from '@/dependencies';
 import { buildKeyset, buildPage, type Page, type PageQuery } from '@/http/pagination';
 import { createConflict, requireFound } from '@/http/problem';
 import { runOwnerTransaction, type OwnerTransaction } from '@/journal/owner-transaction';
-import type { Formation, FormationInput } from './schemas';
+import type { Formation, FormationInput, FormationSummary } from './schemas';
 import { formations, type FormationRow } from './tables';
 
 export interface FormationKey {
@@ -41,7 +41,7 @@ export async function updateFormationRow(
 export async function listFormations(
   db: Database,
   params: { userId: string } & PageQuery,
-): Promise<Page<Formation>> {
+): Promise<Page<FormationSummary>> {
   const keyset = buildKeyset(formations.createdAt, formations.id, params);
   const rows = await db
     .select()
@@ -49,7 +49,8 @@ export async function listFormations(
     .where(and(eq(formations.userId, params.userId), keyset.where))
     .orderBy(...keyset.orderBy)
     .limit(keyset.limit);
-  return buildPage(rows.map(serializeFormation), params, (item) => item.createdAt);
+  const items = rows.map(serializeFormation).map(({ ein, ...summary }) => summary);
+  return buildPage(items, params, (item) => item.createdAt);
 }
 
 export async function createFormation(

@@ -15,6 +15,7 @@ import {
   feeEstimateSchema,
   formationInputSchema,
   formationSchema,
+  formationSummarySchema,
   nameAvailabilitySchema,
   nameQuerySchema,
 } from './schemas';
@@ -46,7 +47,7 @@ export const formationRoutes = [
     method: 'get',
     path: '/formations',
     query: pageQuerySchema,
-    response: createPageSchema(formationSchema),
+    response: createPageSchema(formationSummarySchema),
     handle: ({ dependencies, userId, query }) =>
       listFormations(dependencies.db, { userId, ...query }),
   }),

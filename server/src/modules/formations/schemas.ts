@@ -86,6 +86,13 @@ export const formationSchema = z
 
 export type Formation = z.infer<typeof formationSchema>;
 
+/** Phones cache the list, so it leaves the EIN out. */
+export const formationSummarySchema = formationSchema
+  .omit({ ein: true })
+  .meta({ id: 'FormationSummary' });
+
+export type FormationSummary = z.infer<typeof formationSummarySchema>;
+
 export const nameQuerySchema = z.object({ state: stateField, name: nameField });
 
 export const nameAvailabilitySchema = z

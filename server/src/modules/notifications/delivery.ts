@@ -3,7 +3,6 @@ import { runTransaction, type Database } from '@/db/database';
 import { defineJob } from '@/jobs/job';
 import { renderMail } from '@/mail/template';
 import { users } from '@/modules/users/tables';
-import { countUnreadNotifications } from './inbox';
 import { listPreferences } from './preferences';
 import { listPushTokens } from './push-tokens';
 import { notifications, pushTokens } from './tables';
@@ -51,7 +50,6 @@ export const pushNotificationJob = defineJob<{ notificationId: string; sessionId
       platform: device.platform,
       title,
       body,
-      badgeCount: await countUnreadNotifications(db, notification),
       data: {
         notificationId,
         ...(target && { targetType: target.type }),
