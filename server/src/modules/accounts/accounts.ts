@@ -112,13 +112,6 @@ export async function requirePayoutAccount({ db, userId }: OwnerTransaction): Pr
   });
 }
 
-/** Names an account as the other party of a transfer: "Harbor Credit Union ··4417". */
-export function formatAccountName(
-  account: Pick<Account, 'kind' | 'name' | 'institution' | 'last4'>,
-): string {
-  return `${account.kind === 'internal' ? account.name : account.institution} ··${account.last4}`;
-}
-
 /** Returns the row of one of the owner's open accounts, or throws 404. */
 export async function getAccountRow(
   { db, userId }: { db: Database; userId: string },

@@ -1,9 +1,10 @@
 import { and, eq } from 'drizzle-orm';
+import { formatAccountName } from '@shared/account-names';
 import { createId } from '@/db/columns';
 import type { Dependencies } from '@/dependencies';
 import { createConflict, createRefusal, Problem, requireFound } from '@/http/problem';
 import { runOwnerTransaction, type OwnerTransaction } from '@/journal/owner-transaction';
-import { formatAccountName, getAccount, getProviderRef } from '@/modules/accounts/accounts';
+import { getAccount, getProviderRef } from '@/modules/accounts/accounts';
 import { awaitBankResponse } from '@/modules/accounts/bank-requests';
 import type { Account } from '@/modules/accounts/schemas';
 import { accounts } from '@/modules/accounts/tables';

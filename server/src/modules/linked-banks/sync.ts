@@ -1,9 +1,10 @@
 import { and, eq, inArray, lte, sql } from 'drizzle-orm';
 import moment from 'moment';
+import { formatAccountName } from '@shared/account-names';
 import type { Dependencies } from '@/dependencies';
 import type { DueWork } from '@/jobs/due-work';
 import { runOwnerTransaction, type OwnerTransaction } from '@/journal/owner-transaction';
-import { formatAccountName, getProviderRef, updateAccount } from '@/modules/accounts/accounts';
+import { getProviderRef, updateAccount } from '@/modules/accounts/accounts';
 import { awaitBankResponse } from '@/modules/accounts/bank-requests';
 import { accounts, transactions, type AccountRow } from '@/modules/accounts/tables';
 import { notifyOwner } from '@/modules/notifications/notifications';

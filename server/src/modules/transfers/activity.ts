@@ -1,3 +1,4 @@
+import { removeAccountMask } from '@shared/account-names';
 import type { OwnerTransaction } from '@/journal/owner-transaction';
 import { recordTransaction, type Activity } from '@/modules/accounts/activity';
 import type { Transfer } from './schemas';
@@ -12,7 +13,9 @@ export function buildTransferActivity(transfer: Transfer): Activity {
   const isOutgoing = getSignedAmountCents(transfer) < 0;
   return {
     type: 'transfer',
-    description: isOutgoing ? `To ${transfer.toName}` : `From ${transfer.fromName}`,
+    description: removeAccountMask(
+      isOutgoing ? `To ${transfer.toName}` : `From ${transfer.fromName}`,
+    ),
     detail: transfer.memo || null,
     target: { type: 'transfer', id: transfer.id },
   };

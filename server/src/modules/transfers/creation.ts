@@ -1,12 +1,13 @@
 import { sql } from 'drizzle-orm';
 import moment from 'moment-timezone';
+import { formatAccountName } from '@shared/account-names';
 import { estimateAchArrival, type ArrivalEstimate } from '@/bank-days';
 import { getLocalDate } from '@/dates';
 import { createId } from '@/db/columns';
 import { defineStatement } from '@/db/database';
 import { createConflict, createRefusal, requireFound, type Problem } from '@/http/problem';
 import type { OwnerTransaction } from '@/journal/owner-transaction';
-import { findDebitRefusal, formatAccountName, listAccounts } from '@/modules/accounts/accounts';
+import { findDebitRefusal, listAccounts } from '@/modules/accounts/accounts';
 import type { Account } from '@/modules/accounts/schemas';
 import { queueAchTransfer } from './ach';
 import { recordTransferActivity } from './activity';

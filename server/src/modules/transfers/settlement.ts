@@ -1,12 +1,12 @@
 import { and, eq, gt, lt, lte, notExists, or } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
+import { formatAccountName } from '@shared/account-names';
 import { estimateAchArrival } from '@/bank-days';
 import { createId } from '@/db/columns';
 import type { Database } from '@/db/database';
 import type { DueWork } from '@/jobs/due-work';
 import { runOwnerTransaction, type OwnerTransaction } from '@/journal/owner-transaction';
 import { ledgerAccounts } from '@/journal/tables';
-import { formatAccountName } from '@/modules/accounts/accounts';
 import { accounts, type AccountRow } from '@/modules/accounts/tables';
 import { insertTransfer } from './creation';
 import { transfers } from './tables';
