@@ -3,12 +3,6 @@ import type { Account } from './api/generated';
 import { formatUpdateTime } from './dates';
 import { i18n } from './i18n';
 
-/** "Business checking ··4824", or "Harbor Credit Union ··4417" for a linked bank. */
-export function formatAccountName({ kind, name, institution, last4 }: Account): string {
-  const shownName = kind === 'internal' ? name : institution;
-  return last4 ? i18n.t('accounts.maskedName', { name: shownName, last4 }) : shownName;
-}
-
 export function formatSyncTime({ lastSyncedAt }: Account): string {
   return lastSyncedAt
     ? i18n.t('accounts.linked.synced', { time: formatUpdateTime(lastSyncedAt) })

@@ -5,8 +5,8 @@ import { Pressable, View } from 'react-native';
 import { AmountText } from '@/components/ui/amount-text';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
-import { formatAccountName } from '@/lib/accounts';
 import type { Account } from '@/lib/api/generated';
+import { formatAccountName } from '@/shared/account-names';
 import { AccountBadge } from './account-row';
 
 /** The Paidwick account, with the parts that add up to its balance. */

@@ -10,11 +10,11 @@ import { SearchField } from '@/components/ui/search-field';
 import { useActivityFilter } from '@/hooks/accounts/use-activity-filter';
 import { useExportAction } from '@/hooks/accounts/use-export-action';
 import { usePagedQuery } from '@/hooks/use-paged-query';
-import { formatAccountName } from '@/lib/accounts';
 import type { Account, Transaction } from '@/lib/api/generated';
 import { listTransactionsInfiniteOptions } from '@/lib/api/generated/@tanstack/react-query.gen';
 import { formatDay } from '@/lib/dates';
 import { useIsOffline } from '@/lib/stores/connection';
+import { getAccountTitle } from '@/shared/account-names';
 import { ActivityFilters } from './activity-filters';
 import { InternalSummary } from './internal-summary';
 import { LinkedSummary } from './linked-summary';
@@ -36,7 +36,6 @@ export function AccountDetail({ account, accountQuery }: AccountDetailProps): Re
   const [selectedTransaction, setSelectedTransaction] = useState<Transaction | null>(null);
   const transactionsQuery = usePagedQuery({
     ...listTransactionsInfiniteOptions({ path: { id: account.id }, query: filter.params }),
-    initialPageParam: { path: { id: account.id } },
     meta: { isTransient: filter.isActive },
     // Offline, the rows of the previous filter would stay and pass for the result.
     placeholderData: (previousData) => (isOffline ? undefined : previousData),
@@ -49,7 +48,7 @@ export function AccountDetail({ account, accountQuery }: AccountDetailProps): Re
 
   const Summary = account.kind === 'internal' ? InternalSummary : LinkedSummary;
   const screenHeader = (
-    <StackHeader title={formatAccountName(account)}>
+    <StackHeader title={getAccountTitle(account)}>
       <IconButton
         icon={isSearching ? 'close' : 'search'}
         label={t(isSearching ? 'accounts.activity.closeSearch' : 'accounts.activity.search')}

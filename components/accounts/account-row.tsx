@@ -5,8 +5,9 @@ import { AmountText } from '@/components/ui/amount-text';
 import { Badge } from '@/components/ui/badge';
 import { IconDisc } from '@/components/ui/icon';
 import { ListRow } from '@/components/ui/list-row';
-import { formatAccountName, formatSyncTime } from '@/lib/accounts';
+import { formatSyncTime } from '@/lib/accounts';
 import type { Account } from '@/lib/api/generated';
+import { addAccountMask, getAccountTitle } from '@/shared/account-names';
 
 export function AccountIcon({ account }: { account: Account }): ReactElement {
   return account.kind === 'internal' ? (
@@ -37,10 +38,16 @@ export function AccountRow({
   account: Account;
   onPress?(): void;
 }): ReactElement {
+  const { kind, name, institution, last4 } = account;
   return (
     <ListRow
-      title={formatAccountName(account)}
-      subtitle={account.kind === 'linked' ? formatSyncTime(account) : account.institution}
+      title={getAccountTitle(account)}
+      subtitle={
+        kind === 'linked'
+          ? `${addAccountMask(name, last4)}\n${formatSyncTime(account)}`
+          : addAccountMask(institution, last4)
+      }
+      subtitleLineCount={4}
       leading={<AccountIcon account={account} />}
       trailing={
         <>

@@ -5,11 +5,11 @@ import { ConfirmSheet } from '@/components/ui/confirm-sheet';
 import { MenuSheet, type MenuItem } from '@/components/ui/menu-sheet';
 import { useAccounts } from '@/hooks/accounts/use-accounts';
 import { useLinkedBankActions } from '@/hooks/accounts/use-linked-bank-actions';
-import { formatAccountName } from '@/lib/accounts';
 import type { Account } from '@/lib/api/generated';
 import { removeLinkedAccountMutation } from '@/lib/api/generated/@tanstack/react-query.gen';
 import { useIsOffline } from '@/lib/stores/connection';
 import { showToast } from '@/lib/stores/toast';
+import { formatAccountName } from '@/shared/account-names';
 
 interface LinkedBankMenuProps {
   account: Account;

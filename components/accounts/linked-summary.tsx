@@ -10,6 +10,7 @@ import { formatSyncTime } from '@/lib/accounts';
 import type { Account } from '@/lib/api/generated';
 import { goBack } from '@/lib/navigation';
 import { useIsOffline } from '@/lib/stores/connection';
+import { addAccountMask } from '@/shared/account-names';
 import { formatAmount } from '@/shared/amounts';
 import { LinkedBankMenu } from './linked-bank-menu';
 
@@ -29,7 +30,9 @@ export function LinkedSummary({
   return (
     <>
       <AmountHero
-        label={t('accounts.detail.bankAvailable')}
+        label={t('accounts.detail.bankAvailable', {
+          name: addAccountMask(account.name, account.last4),
+        })}
         amountCents={account.availableCents}
         caption={t('accounts.detail.balanceCaption', {
           balance: formatAmount(account.balanceCents),

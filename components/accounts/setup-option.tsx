@@ -24,13 +24,16 @@ export function SetupOption({ choice, isSelected, onSelect }: SetupOptionProps):
       isSelected={isSelected}
       onPress={() => onSelect(choice)}
     >
-      {isSelected &&
-        points.map((point) => (
-          <View key={point} className="flex-row gap-2.5">
-            <Icon name="check" size={20} color="primary" />
-            <Text className="flex-1">{point}</Text>
-          </View>
-        ))}
+      {isSelected && (
+        <View className="mt-1 gap-2 pl-2.5">
+          {points.map((point) => (
+            <View key={point} className="flex-row gap-3">
+              <Icon name="check" size={20} color="primary" />
+              <Text className="flex-1">{point}</Text>
+            </View>
+          ))}
+        </View>
+      )}
     </OptionCard>
   );
 }

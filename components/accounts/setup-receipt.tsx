@@ -2,8 +2,8 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Receipt } from '@/components/ui/receipt';
-import { formatAccountName } from '@/lib/accounts';
 import type { Account } from '@/lib/api/generated';
+import { formatAccountName } from '@/shared/account-names';
 
 export function SetupReceipt({ account }: { account: Account }): ReactElement {
   const { t } = useTranslation();

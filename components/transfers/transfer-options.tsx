@@ -8,11 +8,11 @@ import { ListRow } from '@/components/ui/list-row';
 import { SelectSheet } from '@/components/ui/select-sheet';
 import type { TransferDraft } from '@/hooks/transfers/use-transfer-form';
 import { useToday } from '@/hooks/use-current-user';
-import { formatAccountName } from '@/lib/accounts';
 import type { Account } from '@/lib/api/generated';
 import { formatDay } from '@/lib/dates';
 import { useDeviceServices } from '@/lib/device/services';
 import { formatArrival } from '@/lib/transfers';
+import { formatAccountName } from '@/shared/account-names';
 import { formatAmount } from '@/shared/amounts';
 
 type PickerName = 'from' | 'to' | 'date';

@@ -11,11 +11,11 @@ import type { TransferDraft } from '@/hooks/transfers/use-transfer-form';
 import { useBackStep } from '@/hooks/use-back-step';
 import { useToday } from '@/hooks/use-current-user';
 import { useMoneyAction } from '@/hooks/use-money-action';
-import { formatAccountName } from '@/lib/accounts';
 import type { Transfer } from '@/lib/api/generated';
 import { formatShortDate } from '@/lib/dates';
 import { goBack } from '@/lib/navigation';
 import { formatArrival } from '@/lib/transfers';
+import { formatAccountName } from '@/shared/account-names';
 import { formatAmount } from '@/shared/amounts';
 import { TransferSummary } from './transfer-summary';
 

@@ -10,6 +10,7 @@ import type { Transfer } from '@/lib/api/generated';
 import { getTransferQueryKey } from '@/lib/api/generated/@tanstack/react-query.gen';
 import { formatDay } from '@/lib/dates';
 import { getShownStatus, TRANSFER_STATUS_TONES } from '@/lib/transfers';
+import { removeAccountMask } from '@/shared/account-names';
 
 interface TransferRowProps {
   transfer: Transfer;
@@ -35,8 +36,8 @@ export function TransferRow({ transfer, updatedAt }: TransferRowProps): ReactEle
     <ListRow
       title={
         isFromBank
-          ? t('transfers.fromName', { name: fromName })
-          : t('transfers.toName', { name: toName })
+          ? t('transfers.fromName', { name: removeAccountMask(fromName) })
+          : t('transfers.toName', { name: removeAccountMask(toName) })
       }
       subtitle={[formatDay(scheduledFor), note].filter(Boolean).join(' · ')}
       subtitleLineCount={1}

@@ -4,9 +4,12 @@ import type { Transfer } from '@/lib/api/generated';
 import { formatDateTime, formatDay } from '@/lib/dates';
 import { i18n } from '@/lib/i18n';
 import { formatArrival } from '@/lib/transfers';
+import { removeAccountMask } from '@/shared/account-names';
 
 function listLaterSteps(transfer: Transfer): TimelineStep[] {
-  const { status, fromName, toName, scheduledFor, completedAt, failureReason } = transfer;
+  const { status, scheduledFor, completedAt, failureReason } = transfer;
+  const fromName = removeAccountMask(transfer.fromName);
+  const toName = removeAccountMask(transfer.toName);
   const departure: TimelineStep = {
     status: 'done',
     title: i18n.t('transfers.detail.left', { name: fromName }),

@@ -1,6 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
-import { formatAccountName } from '@/lib/accounts';
 import { getErrorMessage } from '@/lib/api/errors';
 import type { Account } from '@/lib/api/generated';
 import {
@@ -8,6 +7,7 @@ import {
   syncLinkedAccountMutation,
 } from '@/lib/api/generated/@tanstack/react-query.gen';
 import { showToast } from '@/lib/stores/toast';
+import { formatAccountName } from '@/shared/account-names';
 import { useBankLink } from './use-bank-link';
 
 export interface LinkedBankActions {

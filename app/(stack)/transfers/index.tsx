@@ -20,17 +20,17 @@ export default function TransfersScreen(): ReactElement {
   const upcomingQuery = useQuery(listUpcomingTransfersOptions());
   const upcomingTransfers = upcomingQuery.data?.items ?? [];
   const upcomingIds = new Set(upcomingTransfers.map(({ id }) => id));
-  const historyQuery = usePagedQuery({
-    ...listTransfersInfiniteOptions(),
-    // Scheduled transfers come first, however long ago they were created.
-    select: ({ pages, pageParams }) => ({
-      pageParams,
-      pages: [
-        { items: upcomingTransfers },
-        ...pages.map(({ items }) => ({ items: items.filter(({ id }) => !upcomingIds.has(id)) })),
-      ],
-    }),
-  });
+  const historyQuery = usePagedQuery(listTransfersInfiniteOptions());
+  // Scheduled transfers come first, however long ago they were created.
+  const data = historyQuery.data && {
+    ...historyQuery.data,
+    pages: [
+      { items: upcomingTransfers },
+      ...historyQuery.data.pages.map(({ items }) => ({
+        items: items.filter(({ id }) => !upcomingIds.has(id)),
+      })),
+    ],
+  };
   const newAction = {
     label: t('transfers.newTransfer'),
     isDisabled: useIsOffline(),
@@ -45,7 +45,7 @@ export default function TransfersScreen(): ReactElement {
   return (
     <ScreenFrame header={header}>
       <PagedList
-        query={historyQuery}
+        query={{ ...historyQuery, data }}
         getGroupTitle={({ id }) =>
           t(upcomingIds.has(id) ? 'transfers.list.scheduled' : 'transfers.list.history')
         }

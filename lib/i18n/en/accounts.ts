@@ -1,5 +1,4 @@
 export const accounts = {
-  maskedName: '{{name}} ··{{last4}}',
   available: 'Available to spend',
   availableAmount: '{{amount}} available',
   balance: 'Balance',
@@ -36,7 +35,7 @@ export const accounts = {
     consent: 'By opening an account you agree to the terms.',
     open: {
       title: 'Paidwick account',
-      subtitle: 'Business checking for one',
+      subtitle: 'Business checking',
       points: [
         'Sets tax money aside as you get paid',
         'Free transfers and bill pay',
@@ -58,7 +57,7 @@ export const accounts = {
       ],
       action: 'Continue to my bank',
       payoutNote:
-        'We pay what your clients send you out to this bank, and take refunds and disputes from it.',
+        "Your clients' payments go to this bank, and refunds and disputes come out of it.",
       doneTitle: 'Your bank is linked',
       doneBody: '{{name}} is ready for transfers.',
       payoutBody: "We'll send your clients' payments to {{name}}.",
@@ -67,7 +66,7 @@ export const accounts = {
   },
   detail: {
     title: 'Account',
-    bankAvailable: 'Available at your bank',
+    bankAvailable: 'Available in {{name}}',
     balanceCaption: 'Balance {{balance}}',
     goalsCaption: 'Balance {{balance}} · {{setAside}} set aside',
     missingTitle: "This account isn't here",
@@ -78,7 +77,7 @@ export const accounts = {
     negativeTitle: 'You owe {{amount}}',
     negativeBody: 'Transfers out and bills are paused. Your next deposit covers this first.',
     insuranceTitle: 'How your money is insured',
-    insuranceSummary: 'Held at {{bankName}}, Member FDIC',
+    insuranceSummary: '{{bankName}}, Member FDIC',
   },
   numbers: {
     routingNumber: 'Routing number',
@@ -138,7 +137,7 @@ export const accounts = {
     from: 'From',
     to: 'To',
     emptyTitle: 'No activity yet',
-    emptyBody: 'Payments, transfers and bills will show up here.',
+    emptyBody: 'Money in and out will show up here.',
     noMatchTitle: 'Nothing matches',
     noMatchBody: 'Try other words or dates.',
     clearFilters: 'Clear filters',
