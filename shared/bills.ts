@@ -1,4 +1,5 @@
 export const BILLER_CATEGORIES = [
+  'tax',
   'power',
   'gas',
   'water',
@@ -7,13 +8,12 @@ export const BILLER_CATEGORIES = [
   'insurance',
   'rent',
   'credit',
-  'tax',
   'services',
 ] as const;
 
 export type BillerCategory = (typeof BILLER_CATEGORIES)[number];
 
-export const MAXIMUM_BILLER_QUERY_LENGTH = 80;
+export const BILLER_RESULT_COUNT = 30;
 export const MAXIMUM_BILL_LEAD_DAYS = 365;
 
 /** Drops the spaces, dashes and dots that bills print in a number. Returns null when invalid. */

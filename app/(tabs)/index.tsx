@@ -1,9 +1,19 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { TabHeader } from '@/components/ui/header';
-import { Screen } from '@/components/ui/screen';
+import { HomeContent } from '@/components/home/home-content';
+import { HomeHeader } from '@/components/home/home-header';
+import { HomeSkeleton } from '@/components/home/home-skeleton';
+import { QueryScreen } from '@/components/ui/query-screen';
+import { useHome } from '@/hooks/home/use-home';
 
-export default function TabScreen(): ReactElement {
-  const { t } = useTranslation();
-  return <Screen header={<TabHeader title={t('common.tabs.home')} />}>{null}</Screen>;
+export default function HomeScreen(): ReactElement {
+  const query = useHome();
+  return (
+    <QueryScreen
+      query={query}
+      header={<HomeHeader home={query.data} />}
+      skeleton={<HomeSkeleton />}
+    >
+      {(home) => <HomeContent home={home} />}
+    </QueryScreen>
+  );
 }

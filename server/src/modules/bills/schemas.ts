@@ -1,9 +1,5 @@
 import { z } from 'zod';
-import {
-  BILLER_CATEGORIES,
-  MAXIMUM_BILLER_QUERY_LENGTH,
-  parseAccountAtBiller,
-} from '@shared/bills';
+import { BILLER_CATEGORIES, parseAccountAtBiller } from '@shared/bills';
 import { LIMITS } from '@shared/limits';
 import {
   amountCentsField,
@@ -19,7 +15,7 @@ import { BILL_PAYMENT_STATUSES } from './tables';
 const categorySchema = z.enum(BILLER_CATEGORIES).meta({ id: 'BillerCategory' });
 
 export const billerQuerySchema = z.object({
-  query: createTextField(MAXIMUM_BILLER_QUERY_LENGTH).optional(),
+  query: createTextField(LIMITS.nameLength).optional(),
   category: categorySchema.optional(),
 });
 

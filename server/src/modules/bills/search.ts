@@ -1,12 +1,11 @@
 import { and, desc, eq, isNotNull, like, lte, or, sql, type SQL } from 'drizzle-orm';
+import { BILLER_RESULT_COUNT } from '@shared/bills';
 import type { Database } from '@/db/database';
 import type { Dependencies } from '@/dependencies';
 import { ensureDirectory } from './directory';
 import type { Biller, BillerQuery } from './schemas';
 import { normalizeBillerName } from './biller-names';
 import { billers } from './tables';
-
-const RESULT_COUNT = 30;
 
 /** From 0, a name that contains the query, to 1, nothing in common. One typo scores below this. */
 const MAXIMUM_WORD_DISTANCE = 0.7;
@@ -27,7 +26,7 @@ function listByWordPrefix(db: Database, searchText: string, filter?: SQL): Promi
     .from(billers)
     .where(and(filter, or(matchesFirstWord, matchesLaterWord)))
     .orderBy(desc(matchesFirstWord), isNotNull(billers.region), billers.searchName)
-    .limit(RESULT_COUNT);
+    .limit(BILLER_RESULT_COUNT);
 }
 
 function listBySimilarity(db: Database, searchText: string, filter?: SQL): Promise<Biller[]> {
@@ -41,7 +40,7 @@ function listBySimilarity(db: Database, searchText: string, filter?: SQL): Promi
     .from(billers)
     .where(filter)
     .orderBy(wordDistance)
-    .limit(RESULT_COUNT)
+    .limit(BILLER_RESULT_COUNT)
     .as('nearest');
   const { id, name, category, region, searchName } = nearest;
   // Ranking compares whole words, so that "ceder" is nearer to "cedar" than to the end of "alder".
@@ -63,11 +62,11 @@ export async function searchBillers(
   const filter = and(eq(billers.isListed, true), category && eq(billers.category, category));
 
   const prefixMatches = await listByWordPrefix(dependencies.db, searchText, filter);
-  if (searchText === '' || prefixMatches.length === RESULT_COUNT) return prefixMatches;
+  if (searchText === '' || prefixMatches.length === BILLER_RESULT_COUNT) return prefixMatches;
 
   const similarMatches = await listBySimilarity(dependencies.db, searchText, filter);
   const matchesById = new Map(
     [...prefixMatches, ...similarMatches].map((match) => [match.id, match]),
   );
-  return [...matchesById.values()].slice(0, RESULT_COUNT);
+  return [...matchesById.values()].slice(0, BILLER_RESULT_COUNT);
 }

@@ -1,0 +1,89 @@
+import { capture } from '../support/capture';
+import { createOwner, createOwnerWithoutAccount, postToDevConsole } from '../support/server';
+import { expectText, openApp, pressButton, test } from '../support/test';
+
+test('a first goal', async ({ page }) => {
+  await openApp(page, await createOwner(), '/goals');
+  await expectText(page, 'Set money aside for taxes');
+  await capture(page, 'goals/01-empty');
+
+  await pressButton(page, 'Start a tax goal');
+  await page.getByLabel('Percent to set aside').fill('60');
+  await pressButton(page, 'Create goal');
+  await capture(page, 'goals/02-editor-refused');
+
+  await page.getByLabel('Percent to set aside').fill('25');
+  await page.getByLabel('Target').fill('5000');
+  await capture(page, 'goals/03-editor');
+
+  await pressButton(page, 'Create goal');
+  await expectText(page, 'Set aside in total');
+  await capture(page, 'goals/04-created');
+});
+
+test('goals in use', async ({ page }) => {
+  const owner = await createOwner({ availableCents: 420_000 });
+  await owner.api.post('/goals', {
+    name: 'Taxes',
+    ruleType: 'percent',
+    rulePercent: 25,
+    targetCents: 500_000,
+    isTaxGoal: true,
+  });
+  const laptop = {
+    name: 'New laptop',
+    ruleType: 'monthly',
+    ruleMonthlyCents: 25_000,
+    targetCents: 240_000,
+  };
+  const laptopGoal = await owner.api.post('/goals', laptop);
+  await owner.api.post(`/goals/${laptopGoal.id}/add`, { amountCents: 75_000 });
+  await owner.api.post('/goals', {
+    name: 'Slow months',
+    ruleType: 'percent',
+    rulePercent: 5,
+    active: false,
+  });
+  for (const amountCents of [1_164_000, 388_000]) {
+    await postToDevConsole('/deposits', { accountId: owner.accountId, amountCents });
+  }
+  await openApp(page, owner, '/goals');
+  await expectText(page, 'New laptop');
+  await capture(page, 'goals/05-list');
+
+  await pressButton(page, /Taxes/);
+  await expectText(page, '25% of deposit');
+  await capture(page, 'goals/06-detail');
+
+  await pressButton(page, 'Withdraw');
+  await page.getByLabel('Amount').fill('4000');
+  await pressButton(page, 'Review');
+  await expectText(page, 'This goal holds $3,880.00.');
+  await capture(page, 'goals/07-withdraw-refused');
+
+  await page.getByLabel('Amount').fill('400');
+  await pressButton(page, 'Review');
+  await capture(page, 'goals/08-review');
+
+  await pressButton(page, 'Withdraw $400.00');
+  await expectText(page, 'Ready to spend');
+  await capture(page, 'goals/09-receipt');
+
+  await pressButton(page, 'Done');
+  await pressButton(page, 'Delete');
+  await capture(page, 'goals/10-delete');
+
+  await pressButton(page, 'Delete goal');
+  await expectText(page, 'Set aside in total');
+  await pressButton(page, /New laptop/);
+  await expectText(page, 'Added by you');
+  await page.context().setOffline(true);
+  await expectText(page, "You're offline");
+  await capture(page, 'goals/11-offline');
+});
+
+test('goals without a Paidwick account', async ({ page }) => {
+  await openApp(page, await createOwnerWithoutAccount(), '/goals');
+  await expectText(page, 'Goals need a Paidwick account');
+  await capture(page, 'goals/12-needs-account');
+});
