@@ -151,6 +151,16 @@
   font-weight: 800;
 }
 
+/* In one column, an outcome comes before the summary, which can be long. */
+@media (max-width: 899px) {
+  .two-columns:has(.outcome) > :first-child {
+    display: contents;
+  }
+  .two-columns:has(.outcome) > :first-child > :not(header) {
+    order: 1;
+  }
+}
+
 @media (min-width: 900px) {
   .pay-page {
     padding-top: 12vh;

@@ -54,6 +54,7 @@ const FIELDS: Record<VaultFieldSet, Field[]> = {
 
 const FRAME_STYLE = `
   form { display: grid; grid-template-columns: 1fr 1fr; gap: 16px 12px; padding: 4px }
+  label { white-space: nowrap }
   .full-width { grid-column: span 2 }`;
 
 const SCRIPT_PATH = fileURLToPath(new URL('vault-frame.js', import.meta.url));

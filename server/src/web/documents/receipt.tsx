@@ -7,7 +7,7 @@ const RECEIPT_CSS = `
 .lines { margin-top: 28pt; }
 .lines td:first-child { width: 30%; }
 .lines td + td { white-space: normal; font-weight: 600; }
-footer { border-top: 0; }
+footer { margin-top: 14pt; }
 `;
 
 /** Renders a self-contained receipt in the style of the invoice. */
