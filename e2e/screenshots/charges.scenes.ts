@@ -1,0 +1,189 @@
+import { capture, PAGE_SIZES } from '../support/capture';
+import { API_URL } from '../support/environment';
+import { createPayingClient, enterCard, enterIban, sendPayableInvoice } from '../support/pay-page';
+import { createOwner, postToDevConsole } from '../support/server';
+import { expectText, openApp, pressButton, test } from '../support/test';
+
+async function createChargedClient(owner, name: string, charge, testMethod = {}) {
+  const client = await createPayingClient(owner, name);
+  await postToDevConsole('/saved-cards', { clientId: client.id, ...testMethod });
+  return owner.api.post('/charges', { clientId: client.id, ...charge });
+}
+
+async function chooseOption(page, name: RegExp) {
+  await page.getByRole('radio', { name }).last().click();
+}
+
+async function reviewCharge(page, amount: string) {
+  await page.getByLabel('Amount', { exact: true }).fill(amount);
+  await pressButton(page, 'Review charge');
+  await expectText(page, 'Processing fee');
+}
+
+test('payments tab, detail and refund', async ({ page }) => {
+  const owner = await createOwner({ availableCents: 0 });
+  await openApp(page, owner, '/payments');
+  await expectText(page, 'Take your first payment');
+  await capture(page, 'charges/01-empty');
+
+  const disputed = await createChargedClient(owner, 'Fern & Field', {
+    amountCents: 18_000,
+    description: 'Logo refresh',
+  });
+  await createChargedClient(
+    owner,
+    'Oak Street Dental',
+    { amountCents: 9_500 },
+    { outcome: 'declined' },
+  );
+  await createChargedClient(
+    owner,
+    'Alder House',
+    { amountCents: 240_000, description: 'January retainer' },
+    { fieldSet: 'us_bank' },
+  );
+  const client = await createPayingClient(owner, 'Maison Lune', 'FR');
+  const invoice = await sendPayableInvoice(owner, client, 'EUR');
+  await postToDevConsole('/invoice-payments', { invoiceId: invoice.id });
+  await openApp(page, owner, '/payments');
+  await expectText(page, 'VEGA STUDIO');
+  await capture(page, 'charges/02-tab');
+
+  await pressButton(page, /Maison Lune/);
+  await expectText(page, 'Exchange rate');
+  await capture(page, 'charges/03-detail');
+
+  await pressButton(page, 'Refund');
+  await page.getByLabel('Refund amount').fill('75.50');
+  await capture(page, 'charges/04-refund');
+  await pressButton(page, 'Review refund');
+  await capture(page, 'charges/05-refund-review');
+  await pressButton(page, 'Refund €75.50');
+  await expectText(page, 'Refund sent');
+  await capture(page, 'charges/06-refund-done');
+  await pressButton(page, 'Done');
+  await expectText(page, 'Part refunded');
+  await capture(page, 'charges/07-detail-refunded');
+
+  await pressButton(page, 'Back');
+  await pressButton(page, /Oak Street Dental/);
+  await expectText(page, 'The card was declined.');
+  await capture(page, 'charges/08-detail-failed');
+
+  const respondBy = new Date(Date.parse(disputed.createdAt) + 6 * 86_400_000).toISOString();
+  await postToDevConsole('/disputes', { chargeId: disputed.id, respondBy });
+  await owner.api.post('/payment-requests', {
+    clientId: client.id,
+    amountCents: 60_000,
+    sendEmail: true,
+  });
+  await openApp(page, owner, '/payments');
+  await expectText(page, 'Waiting on clients');
+  await capture(page, 'charges/09-tab-dispute');
+  await page.context().setOffline(true);
+  await expectText(page, "You're offline");
+  await capture(page, 'charges/10-tab-offline');
+});
+
+test('charge by saved card, plan and link', async ({ page }) => {
+  const owner = await createOwner();
+  const client = await createPayingClient(owner);
+  await postToDevConsole('/saved-cards', { clientId: client.id });
+  await openApp(page, owner, '/payments');
+  await pressButton(page, 'New charge');
+  await pressButton(page, 'Review charge');
+  await capture(page, 'charges/11-form-invalid');
+
+  await pressButton(page, /Choose a client/);
+  await pressButton(page, /Kite Bakery/);
+  await page.getByLabel('Amount', { exact: true }).fill('450');
+  await page.getByLabel('Description').fill('Menu photography');
+  await capture(page, 'charges/12-form');
+  await reviewCharge(page, '450');
+  await capture(page, 'charges/13-review');
+
+  await postToDevConsole('/faults', { call: 'cardProcessor.createCharge', mode: 'decline' });
+  await pressButton(page, 'Charge $450.00');
+  await expectText(page, 'Nothing was charged');
+  await capture(page, 'charges/14-review-declined');
+  await pressButton(page, 'Charge $450.00');
+  await expectText(page, 'Kite Bakery paid');
+  await capture(page, 'charges/15-receipt');
+
+  await openApp(page, owner, `/charges/new?clientId=${client.id}`);
+  await expectText(page, 'Kite Bakery');
+  await chooseOption(page, /Monthly/);
+  await reviewCharge(page, '1200');
+  await pressButton(page, /start plan/);
+  await expectText(page, 'Plan started');
+  await capture(page, 'charges/16-plan-started');
+
+  await openApp(page, owner, `/charges/new?clientId=${client.id}`);
+  await expectText(page, 'Kite Bakery');
+  await reviewCharge(page, '80');
+  await chooseOption(page, /Email a payment link/);
+  await pressButton(page, /Email link/);
+  await expectText(page, 'Waiting for Kite Bakery');
+  await capture(page, 'charges/17-link');
+  await pressButton(page, 'Cancel link');
+  await capture(page, 'charges/18-link-cancel');
+
+  await openApp(page, owner, `/charges/save-method?clientId=${client.id}`);
+  await expectText(page, 'Kite Bakery');
+  await capture(page, 'charges/19-save-method');
+});
+
+test('charge by reader', async ({ page }) => {
+  const owner = await createOwner();
+  const client = await createPayingClient(owner);
+  await openApp(page, owner, `/charges/new?clientId=${client.id}`);
+  await expectText(page, 'Kite Bakery');
+  await reviewCharge(page, '64.50');
+  await chooseOption(page, /Card reader/);
+  await pressButton(page, /by reader/);
+  await expectText(page, 'Battery 86%');
+  await capture(page, 'charges/20-reader-pairing');
+
+  await pressButton(page, /declined card/);
+  await expectText(page, 'Swipe or insert the card');
+  await capture(page, 'charges/21-reader-waiting');
+  await expectText(page, 'The card was declined.');
+  await capture(page, 'charges/22-reader-declined');
+
+  await pressButton(page, 'Disconnect reader');
+  await pressButton(page, /swiped card/);
+  await expectText(page, 'Kite Bakery paid');
+});
+
+test('pay page', async ({ page }) => {
+  const owner = await createOwner();
+  const client = await createPayingClient(owner, 'Maison Lune', 'FR');
+  const invoice = await sendPayableInvoice(owner, client);
+  await page.goto(invoice.paymentLink);
+  await capture(page, 'pay/01-invoice', PAGE_SIZES);
+
+  await enterCard(page, '4000000000000002');
+  await pressButton(page, 'Pay $375.50');
+  await expectText(page, 'The card was declined.');
+  await capture(page, 'pay/02-declined', PAGE_SIZES);
+
+  await enterCard(page);
+  await pressButton(page, 'Pay $375.50');
+  await expectText(page, 'Invoice paid');
+  await capture(page, 'pay/03-paid', PAGE_SIZES);
+
+  await page.goto((await sendPayableInvoice(owner, client, 'EUR')).paymentLink);
+  await enterIban(page);
+  await pressButton(page, 'Pay €375.50');
+  await expectText(page, 'Payment processing');
+  await capture(page, 'pay/04-processing', PAGE_SIZES);
+
+  const mistake = await sendPayableInvoice(owner, client);
+  const { replacedById } = await owner.api.post(`/invoices/${mistake.id}/void`, { reissue: true });
+  await owner.api.post(`/invoices/${replacedById}/send`);
+  await page.goto(mistake.paymentLink);
+  await capture(page, 'pay/05-replaced', PAGE_SIZES);
+
+  await page.goto(`${API_URL}/pay/unknown`);
+  await capture(page, 'pay/06-unknown', PAGE_SIZES);
+});
