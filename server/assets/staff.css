@@ -241,7 +241,6 @@
   border-spacing: 0;
   background: var(--background);
   font-size: 14px;
-  overflow-wrap: break-word;
 }
 .data-table :is(th, td) {
   padding: 12px 16px;
@@ -258,8 +257,10 @@
   border-top: 1px solid var(--border);
 }
 .data-table td > div {
-  min-width: 6em;
-  overflow-wrap: anywhere;
+  max-width: 20em;
+}
+.data-table td.numeric > div {
+  max-width: none;
 }
 .data-table strong {
   font-weight: 600;
@@ -270,6 +271,17 @@
   white-space: nowrap;
 }
 
+@media (min-width: 1200px) {
+  .data-table td > div {
+    overflow-wrap: break-word;
+  }
+}
+@media (min-width: 861px) {
+  body:has(.console) {
+    min-height: 100vh;
+    background: linear-gradient(to right, var(--surface) 256px, transparent 0) var(--background);
+  }
+}
 @media (max-width: 860px) {
   .console {
     display: block;

@@ -62,8 +62,10 @@ export async function getProtectionOffer(
   const today = getLocalDate(clock.now(), timeZone);
   const candidate = await loadCandidate(db, { userId, invoiceId, today });
   const problem = await findIneligibility(db, candidate);
+  const { id, number, clientName, dueDate, currency } = candidate.invoice;
+  const amountDueCents = calculateAmountDueCents(candidate.invoice);
   return {
-    invoiceId,
+    invoice: { id, number, clientName, dueDate, currency, amountDueCents },
     quotes: problem ? [] : PROTECTION_OPTIONS.map((option) => buildQuote(candidate, option)),
     ineligibility: problem && { code: problem.body.code, message: problem.body.userMessage },
     protection: candidate.latestProtection ? serializeProtection(candidate.latestProtection) : null,

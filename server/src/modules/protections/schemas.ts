@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { createTextField, idField, instantField } from '@/http/fields';
+import { createTextField, currencyField, idField, instantField } from '@/http/fields';
 import { PROTECTION_OPTIONS, PROTECTION_STATES } from './tables';
 
 const optionField = z.enum(PROTECTION_OPTIONS).meta({ id: 'ProtectionOption' });
@@ -42,7 +42,14 @@ export type ProtectionQuote = z.infer<typeof quoteSchema>;
 
 export const offerSchema = z
   .object({
-    invoiceId: z.uuid(),
+    invoice: z.object({
+      id: z.uuid(),
+      number: z.string().nullable(),
+      clientName: z.string(),
+      dueDate: z.iso.date(),
+      currency: currencyField,
+      amountDueCents: z.int(),
+    }),
     quotes: z.array(quoteSchema).meta({ description: 'In USD. Empty when not eligible.' }),
     ineligibility: z.object({ code: z.string(), message: z.string() }).nullable(),
     protection: z.union([protectionSchema, z.null()]).meta({ description: 'The latest request.' }),

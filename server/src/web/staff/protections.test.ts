@@ -17,6 +17,16 @@ describe('the protection queue', () => {
     expect(page.text).toContain('Not viewed');
   });
 
+  test("serves the invoice's PDF to the reviewer", async ({ server }) => {
+    const { ids } = await createOwnerWithInvoice(server);
+    const { id } = await createProtectionRequest(server, ids);
+    const staff = await signInStaff(server);
+
+    const response = await staff.get(`/staff/protections/${id}/invoice`);
+
+    expect(response.type).toBe('application/pdf');
+  });
+
   test('logs who approved and why', async ({ server }) => {
     const { ids } = await createOwnerWithInvoice(server);
     const { id } = await createProtectionRequest(server, ids);

@@ -1,0 +1,36 @@
+import { capture, PAGE_SIZES } from '../support/capture';
+import { API_URL } from '../support/environment';
+import {
+  createApprovedProtection,
+  createProtectionRequest,
+  signInToConsole,
+} from '../support/protection';
+import { createOwner } from '../support/server';
+import { pressButton, test } from '../support/test';
+
+test('staff console', async ({ page }) => {
+  const owner = await createOwner({ availableCents: 250_000 });
+  await createApprovedProtection(owner, 'Kite Bakery');
+  await createProtectionRequest(owner, 'Northwind Films');
+  await createProtectionRequest(owner, 'Alder House', 'guarantee30');
+
+  await page.goto(`${API_URL}/staff`);
+  await capture(page, 'staff/01-sign-in', PAGE_SIZES);
+
+  await signInToConsole(page);
+  await capture(page, 'staff/02-protection-requests', PAGE_SIZES);
+
+  await page.getByRole('link', { name: 'Funded invoices' }).click();
+  await capture(page, 'staff/03-funded-invoices', PAGE_SIZES);
+
+  await page.goto(`${API_URL}/staff/owners?query=${owner.email}`);
+  await capture(page, 'staff/04-owners', PAGE_SIZES);
+
+  await page.getByRole('table').getByRole('link').click();
+  await page.getByLabel('Reason').fill('Sign-ins from two countries within an hour.');
+  await pressButton(page, 'Freeze account');
+  await capture(page, 'staff/05-frozen-owner', PAGE_SIZES);
+
+  await page.getByRole('link', { name: 'Audit log' }).click();
+  await capture(page, 'staff/06-audit-log', PAGE_SIZES);
+});
