@@ -18,7 +18,7 @@ export interface Mailbox {
   close(): Promise<void>;
 }
 
-const MAXIMUM_MAIL_COUNT = 2_000;
+const MAXIMUM_MAIL_COUNT = 10_000;
 
 /** A loopback SMTP server that keeps the latest messages in memory. */
 export async function startMailbox(port = 0): Promise<Mailbox> {

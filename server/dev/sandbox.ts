@@ -30,7 +30,10 @@ type SandboxParts = Omit<Dependencies, 'config' | 'providers' | 'clock'> & {
   partnerUrl: string;
 };
 
-const DEV_SECRETS = { tokenSecret: 'dev-token-secret', dataSecret: 'dev-data-secret' };
+export const DEV_SECRETS = {
+  tokenSecret: 'token-secret-for-development-only-0123',
+  dataSecret: 'data-secret-for-development-only-4567',
+};
 const MAXIMUM_ROUND_COUNT = 2_000;
 const LOCKED_JOB_POLL_MS = 25;
 

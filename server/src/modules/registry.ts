@@ -1,5 +1,6 @@
 import { createInvariantJob } from '@/jobs/check-invariants';
 import { deleteExpiredRowsJob } from '@/jobs/delete-expired-rows';
+import { unlockAbandonedJobsJob } from '@/jobs/abandoned-jobs';
 import { JOURNAL_INVARIANTS } from '@/journal/invariants';
 import { sendMailJob } from '@/mail/mail-queue';
 import { createEventJob } from '@/providers/events';
@@ -66,6 +67,7 @@ export const DUE_WORK = [
 export const JOB_HANDLERS = [
   sendMailJob,
   deleteExpiredRowsJob,
+  unlockAbandonedJobsJob,
   createInvariantJob(INVARIANTS),
   createEventJob(OPERATIONS, EVENT_HANDLERS),
   ...MODULES.flatMap(({ jobs = [] }) => jobs),

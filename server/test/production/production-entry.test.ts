@@ -1,15 +1,13 @@
 import { execFile, spawn } from 'node:child_process';
-import { randomBytes } from 'node:crypto';
 import { once } from 'node:events';
 import { createInterface } from 'node:readline';
 import { promisify } from 'node:util';
-import { build } from 'esbuild';
 import { afterAll, beforeAll, expect, inject, onTestFinished, test, vi } from 'vitest';
 import { buildDatabaseUrl, createDatabaseIfMissing, dropDatabase } from '@dev/databases';
 import { startMailbox } from '@dev/mailbox';
 import { createApiClient } from '../api-client';
+import { buildProductionEnvironment, buildProductionServer } from './production-build';
 
-const PROVIDERS_MODULE = 'node_modules/.cache/test-providers.mjs';
 const runCommand = promisify(execFile);
 const databaseName = `${inject('templateName')}_production`;
 let mailbox;
@@ -18,35 +16,9 @@ let environment;
 beforeAll(async () => {
   await createDatabaseIfMissing(databaseName);
   mailbox = await startMailbox();
-  environment = {
-    PATH: process.env.PATH,
-    DATABASE_URL: buildDatabaseUrl(databaseName),
-    SMTP_URL: mailbox.smtpUrl,
-    PUBLIC_URL: 'https://paidwick.example',
-    MAIL_FROM: 'hello@paidwick.example',
-    SUPPORT_EMAIL: 'support@paidwick.example',
-    TOKEN_SECRET: randomBytes(32).toString('base64'),
-    DATA_SECRET: randomBytes(32).toString('base64'),
-    PROVIDERS_MODULE,
-    PORT: '0',
-  };
-  await runCommand('npm', ['run', 'build']);
+  environment = buildProductionEnvironment(buildDatabaseUrl(databaseName), mailbox.smtpUrl);
+  await buildProductionServer();
   await runCommand('npm', ['run', 'migrate'], { env: { ...process.env, ...environment } });
-  await build({
-    entryPoints: ['test/production/providers-module.ts'],
-    outfile: PROVIDERS_MODULE,
-    tsconfigRaw: {
-      compilerOptions: {
-        jsx: 'react-jsx',
-        baseUrl: '.',
-        paths: { '@/*': ['./src/*'], '@dev/*': ['./dev/*'], '@shared/*': ['../shared/*'] },
-      },
-    },
-    bundle: true,
-    platform: 'node',
-    format: 'esm',
-    packages: 'external',
-  });
 }, 180_000);
 
 afterAll(async () => {
