@@ -24,7 +24,10 @@ function PlanDetails({ plan }: { plan: Plan }): ReactElement {
         <SummaryRow label={t('plans.details.description')} value={plan.description} />
       ) : null}
       {plan.active && (
-        <SummaryRow label={t('plans.details.next')} value={formatLongDate(plan.nextRunAt)} />
+        <SummaryRow
+          label={t('plans.details.next')}
+          value={formatLongDate(plan.lastRun.retryOn ?? plan.nextRunAt)}
+        />
       )}
       <SummaryRow label={t('plans.details.method')} value={plan.methodLabel} />
       <SummaryRow label={t('plans.details.started')} value={formatLongDate(plan.createdAt)} />

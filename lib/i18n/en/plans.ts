@@ -42,7 +42,7 @@ export const plans = {
   details: {
     description: 'For',
     next: 'Next payment',
-    method: 'Paid with',
+    method: 'Payment method',
     started: 'Started',
   },
   consent: {

@@ -1,5 +1,6 @@
 import { expect } from 'vitest';
 import { deliverEvents } from '@dev/sandbox';
+import { linkBank } from '@dev/scenarios/banking';
 import { chargeSavedMethod, payInvoice, saveCard } from '@dev/scenarios/charges';
 import { decideDispute, openDispute, reportDispute } from '@dev/scenarios/disputes';
 import { createClient, createSentInvoice } from '@dev/scenarios/invoices';
@@ -56,6 +57,18 @@ test('debits a lost dispute once on an invoice that was funded and repaid', asyn
 
   const { availableCents } = (await api.get(`/accounts/${accountId}`)).body;
   expect(availableCents).toBe(388_000 - 400_000 - 1_500);
+});
+
+test('collects a dispute from the linked bank of an owner with no account', async ({ server }) => {
+  const { api, userId } = await server.createApprovedOwner();
+  await linkBank(server, { userId });
+  const invoice = await createSentInvoice(server, { userId, totalCents: 100_000 });
+  const charge = await payInvoice(server, { invoiceId: invoice.id });
+
+  await openDispute(server, { chargeId: charge.id });
+
+  const { items } = (await api.get('/transfers')).body;
+  expect(items[0]).toMatchObject({ kind: 'collection', amountCents: 101_500 });
 });
 
 test('reopens a foreign invoice by the amount in its own currency', async ({ server }) => {

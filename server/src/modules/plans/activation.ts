@@ -37,11 +37,11 @@ async function reactivatePlan(transaction: OwnerTransaction, plan: PlanRow): Pro
     });
   }
   await requirePayoutAccount(transaction);
-  const savedMethodId = (await requireSavedMethod(transaction, plan.clientId)).id;
+  await requireSavedMethod(transaction, plan.clientId);
   const nextRunAt = getResumeDate(plan, transaction.today);
   await transaction.db
     .update(plans)
-    .set({ active: true, stopReason: null, stoppedAt: null, nextRunAt, savedMethodId })
+    .set({ active: true, stopReason: null, stoppedAt: null, nextRunAt })
     .where(eq(plans.id, plan.id));
   await mailClient(transaction, plan.clientId, {
     subject: `Your payments to ${getBusinessName(transaction.owner)} are resuming`,

@@ -45,7 +45,6 @@ export async function startRun(
   await db
     .insert(planRuns)
     .values({ userId, planId, periodDate, retryIndex, chargeId: charge.id, createdAt: now });
-  await db.update(plans).set({ savedMethodId: savedMethod.id }).where(eq(plans.id, planId));
 }
 
 /** The next date follows the period, not today, so a late run moves no later date. */

@@ -170,6 +170,16 @@ test('pauses after the second declined retry and tells both sides', async ({ ser
   );
 });
 
+test('retries with the card that the client saved after a decline', async ({ server }) => {
+  const { plan, getPlan, listRuns } = await createMonthlyPlan(server, 'declined');
+
+  await saveCard(server, { clientId: plan.clientId });
+  expect((await getPlan()).methodLabel).toBe('Visa ··4242');
+  await server.moveClock('2027-01-13T15:00:00Z');
+
+  expect(await listRuns()).toEqual(['2027-01-11 failed', '2027-01-11 succeeded']);
+});
+
 test('drops a waiting retry when the plan is deactivated', async ({ server }) => {
   const { owner, plan, listRuns } = await createMonthlyPlan(server, 'declined');
 

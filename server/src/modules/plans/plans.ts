@@ -44,13 +44,21 @@ function selectPlans(db: Database) {
     .orderBy(desc(planRuns.createdAt), desc(planRuns.id))
     .limit(1)
     .as('last_run');
+  const latestMethod = db
+    .select({ brand: savedMethods.brand, last4: savedMethods.last4 })
+    .from(savedMethods)
+    .where(eq(savedMethods.clientId, plans.clientId))
+    .orderBy(desc(savedMethods.id))
+    .limit(1)
+    .as('latest_method');
   return db
     .select()
     .from(plans)
     .innerJoin(users, eq(users.id, plans.userId))
     .innerJoin(clients, eq(clients.id, plans.clientId))
     .innerJoin(savedMethods, eq(savedMethods.id, plans.savedMethodId))
-    .crossJoinLateral(lastRun);
+    .crossJoinLateral(lastRun)
+    .crossJoinLateral(latestMethod);
 }
 
 function serializePlan(result: Awaited<ReturnType<typeof selectPlans>>[number], now: Date): Plan {
@@ -60,7 +68,7 @@ function serializePlan(result: Awaited<ReturnType<typeof selectPlans>>[number], 
     ...plan,
     nextRunAt: plan.active ? plan.nextRunAt : getResumeDate(result.plans, today),
     clientName: result.clients.name,
-    methodLabel: formatMethodLabel(result.saved_methods),
+    methodLabel: formatMethodLabel(result.latest_method),
     consentText: result.saved_methods.consentText,
     consentedAt: result.saved_methods.consentedAt,
     lastRun: result.last_run,

@@ -31,7 +31,7 @@ export const plans = pgTable(
     active: boolean().notNull(),
     stopReason: text({ enum: PLAN_STOP_REASONS }),
     stoppedAt: instantColumn(),
-    /** The method that the plan last used. Its row records the client's consent. */
+    /** Records the consent that the plan began with. Runs charge the client's current method. */
     savedMethodId: uuid()
       .notNull()
       .references(() => savedMethods.id),
