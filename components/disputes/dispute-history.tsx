@@ -25,7 +25,7 @@ function listResponseSteps({
     return [{ title, detail: formatDateTime(respondedAt), status: 'done' }];
   }
   if (decidedAt) return [];
-  const detail = i18n.t('disputes.timeline.due', { time: formatDateTime(respondBy) });
+  const detail = i18n.t('disputes.due', { time: formatDateTime(respondBy) });
   return [{ title: i18n.t('disputes.timeline.respond'), detail, status: 'current' }];
 }
 

@@ -18,7 +18,7 @@ function DisputeRow({ dispute }: { dispute: DisputeSummary }): ReactElement {
   const { t } = useTranslation();
   const nowMs = useNow();
   const badge = getDisputeBadge(dispute, nowMs);
-  const deadline = t('disputes.respondBy', { time: formatDateTime(dispute.respondBy) });
+  const deadline = t('disputes.due', { time: formatDateTime(dispute.respondBy) });
   return (
     <ListRow
       title={dispute.clientName}

@@ -17,11 +17,17 @@ interface ResponseSheetProps {
   onClose(): void;
 }
 
+interface SubmitSheetProps extends ResponseSheetProps {
+  draft: StatementDraft;
+  failedUploadCount: number;
+}
+
 export function SubmitSheet({
   dispute,
   draft,
+  failedUploadCount,
   onClose,
-}: ResponseSheetProps & { draft: StatementDraft }): ReactElement {
+}: SubmitSheetProps): ReactElement {
   const { t } = useTranslation();
   const cacheDispute = useCacheDispute();
   const submission = useMutation({
@@ -55,6 +61,12 @@ export function SubmitSheet({
           value={t(draft.text.trim() ? 'disputes.submit.included' : 'disputes.submit.missing')}
         />
       </Card>
+      {failedUploadCount > 0 && (
+        <Notice
+          tone="error"
+          body={t('disputes.submit.failedUploads', { count: failedUploadCount })}
+        />
+      )}
       {!dispute.evidenceFiles.some(({ kind }) => kind === 'upload') && (
         <Notice tone="warning" body={t('disputes.submit.noUploads')} />
       )}

@@ -69,7 +69,12 @@ export default function DisputeScreen(): ReactElement {
                 onPress={() => setOpenSheet('accept')}
               />
               {openSheet === 'submit' && (
-                <SubmitSheet dispute={dispute} draft={draft} onClose={closeSheet} />
+                <SubmitSheet
+                  dispute={dispute}
+                  failedUploadCount={uploads.items.length}
+                  draft={draft}
+                  onClose={closeSheet}
+                />
               )}
               {openSheet === 'accept' && <AcceptSheet dispute={dispute} onClose={closeSheet} />}
             </>

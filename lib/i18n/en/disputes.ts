@@ -17,7 +17,7 @@ export const disputes = {
     minutes_one: '{{count}} minute left',
     minutes_other: '{{count}} minutes left',
   },
-  respondBy: 'Respond by {{time}}',
+  due: 'Due {{time}}',
   notices: {
     needs_response: {
       title: 'Respond by {{time}}',
@@ -86,7 +86,6 @@ export const disputes = {
     paid: 'Client paid',
     opened: 'Dispute opened',
     respond: 'Your response',
-    due: 'Due {{time}}',
     evidence: {
       owner: 'You submitted evidence',
       staff: 'Our team sent your evidence',
@@ -120,6 +119,8 @@ export const disputes = {
     missing: 'None',
     noUploads:
       "You haven't added a file of your own. Proof such as a contract or messages makes a stronger case.",
+    failedUploads_one: "{{count}} file didn't upload and won't be sent.",
+    failedUploads_other: "{{count}} files didn't upload and won't be sent.",
     confirm: 'Submit now',
     done: 'Evidence submitted',
   },
