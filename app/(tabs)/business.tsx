@@ -1,5 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
-import { router } from 'expo-router';
+import { router, useIsFocused } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FormationInvitation } from '@/components/business/formation-invitation';
@@ -43,7 +43,12 @@ function Companies({ formations }: { formations: FormationSummary[] }): ReactEle
 export default function BusinessScreen(): ReactElement {
   const { t } = useTranslation();
   const { data: user } = useCurrentUser();
-  const query = useQuery(listFormationsOptions({ query: { limit: LIMITS.pageRowCount } }));
+  // A tab stays mounted, so it refetches on focus to match a tracker that has moved on.
+  const query = useQuery({
+    ...listFormationsOptions({ query: { limit: LIMITS.pageRowCount } }),
+    subscribed: useIsFocused(),
+    staleTime: 0,
+  });
 
   const header = (
     <TabHeader title={t('common.tabs.business')} eyebrow={user?.businessName ?? user?.legalName}>

@@ -20,14 +20,16 @@ const STATE_CHOICES = [
   { state: 'DE', icon: 'account-balance' },
 ] as const;
 
-/** Shows one estimate's fees, or the lowest of several. */
+/** Shows one estimate's fees, or the range of several. */
 function OptionCosts({ estimates }: { estimates: FormationFeeEstimate[] }): ReactElement | null {
   const { t } = useTranslation();
   if (estimates.length === 0) return null;
 
   function formatFee(field: 'filingFeeCents' | 'yearlyFeeCents'): string {
-    const amount = formatAmount(Math.min(...estimates.map((estimate) => estimate[field])));
-    return estimates.length > 1 ? t('business.fees.from', { amount }) : amount;
+    const feesCents = estimates.map((estimate) => estimate[field]);
+    const lowest = formatAmount(Math.min(...feesCents));
+    const highest = formatAmount(Math.max(...feesCents));
+    return lowest === highest ? lowest : t('business.fees.range', { lowest, highest });
   }
 
   return (

@@ -4,7 +4,7 @@ import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Chips } from '@/components/ui/choices';
-import { FormPickerField, FormTextField } from '@/components/ui/form-fields';
+import { FormTextField } from '@/components/ui/form-fields';
 import { Notice } from '@/components/ui/notice';
 import { PickerField } from '@/components/ui/picker-field';
 import { useDebouncedValue } from '@/hooks/use-debounced-value';
@@ -67,7 +67,7 @@ function AvailabilityNotice({
 
 export function NameStep(): ReactElement {
   const { t } = useTranslation();
-  const { control, setValue } = useFormContext<FormationValues>();
+  const { control, setValue, clearErrors } = useFormContext<FormationValues>();
   const [entityType, state, name] = useWatch({ control, name: ['entityType', 'state', 'name'] });
   const changeEntityType = useEntityTypeChange();
   const isValid = hasValidSuffix(name, entityType);
@@ -83,6 +83,11 @@ export function NameStep(): ReactElement {
     if (!hasValidSuffix(text, entityType)) return suffixRule;
     const isTaken = availability === 'taken' && text === name;
     return isTaken ? t('business.wizard.name.chooseAnother') : undefined;
+  }
+
+  function changeState(selectedState: FormationState): void {
+    setValue('state', selectedState, { shouldDirty: true });
+    clearErrors('name');
   }
 
   function changeSuffix(suffix: string): void {
@@ -125,9 +130,9 @@ export function NameStep(): ReactElement {
           onChange={changeEntityType}
           className="flex-1"
         />
-        <FormPickerField
-          control={control}
-          name="state"
+        <PickerField
+          value={state}
+          onChange={changeState}
           label={t('business.wizard.name.state')}
           options={STATE_OPTIONS}
           className="flex-1"

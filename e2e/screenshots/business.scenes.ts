@@ -81,7 +81,7 @@ test('incorporate wizard', async ({ page }) => {
   await capture(page, 'business/10-review');
 
   await pressButton(page, 'Submit filing');
-  await expectText(page, 'Checked by Paidwick');
+  await expectText(page, 'Paidwick review');
   await capture(page, 'business/11-submitted');
 });
 

@@ -32,6 +32,6 @@ export const notifications = {
     disputes: { title: 'Disputes', description: 'Deadlines and outcomes' },
     business: { title: 'Your company', description: 'Filing and EIN updates' },
     account: { title: 'Your account', description: 'Identity check and account status' },
-    security: { title: 'Security', description: 'Sign-ins from a new device' },
+    security: { title: 'Security', description: 'New sign-ins and linked banks' },
   },
 } as const;
