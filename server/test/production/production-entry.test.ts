@@ -62,6 +62,16 @@ test('serves its pages and assets without the demo label', async () => {
   expect(page.text).not.toContain('Demo, no real money');
 });
 
+test('counts a rate limit across two processes', async () => {
+  const [first, second] = await Promise.all([startProductionServer(), startProductionServer()]);
+  const body = { email: 'limited@example.com' };
+  for (let index = 0; index < 5; index += 1) await first.api.post('/auth/code', body).expect(204);
+
+  const response = await second.api.post('/auth/code', body);
+
+  expect(response.status).toBe(429);
+});
+
 test('exits with 0 on SIGTERM', async () => {
   const { api, child } = await startProductionServer();
   await api.get('/health').expect(200);
