@@ -2,14 +2,14 @@ import '@/lib/i18n';
 import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
 import { DefaultTheme, SplashScreen, ThemeProvider, type ErrorBoundaryProps } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useColorScheme, View } from 'react-native';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { RootNavigator } from '@/components/navigation/root-navigator';
 import { EmptyState } from '@/components/ui/empty-state';
 import { useColors } from '@/hooks/use-colors';
-import { persistOptions, queryClient } from '@/lib/api/query-client';
+import { createPersistOptions, queryClient } from '@/lib/api/query-client';
 
 void SplashScreen.preventAutoHideAsync();
 
@@ -30,6 +30,7 @@ export function ErrorBoundary({ retry }: ErrorBoundaryProps): ReactElement {
 
 export default function RootLayout(): ReactElement {
   const { background, border, foreground, primary, error } = useColors();
+  const [persistOptions] = useState(createPersistOptions);
   const theme = {
     ...DefaultTheme,
     dark: useColorScheme() === 'dark',

@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { getErrorMessage, isRefusal } from '@/lib/api/errors';
+import { getErrorMessage } from '@/lib/api/errors';
 import {
   listInterruptedRequests,
   sendMoneyRequest,
@@ -7,20 +7,26 @@ import {
 } from '@/lib/api/money-requests';
 import { queryClient } from '@/lib/api/query-client';
 import { i18n } from '@/lib/i18n';
+import { useSessionStore } from '@/lib/stores/session';
 import { showToast } from '@/lib/stores/toast';
+
+/** Resolves to the reason that the request failed, or to null when it was accepted. */
+async function findFailureReason(request: MoneyRequest): Promise<string | null> {
+  try {
+    // A partner can refuse a request that the server accepted, which leaves a failed record.
+    const record = (await sendMoneyRequest(request)) as { failureReason?: string | null };
+    return record.failureReason ?? null;
+  } catch (error) {
+    return getErrorMessage(error);
+  }
+}
 
 async function finishRequest(request: MoneyRequest): Promise<void> {
   const { summary } = request;
-  try {
-    await sendMoneyRequest(request);
-    showToast(i18n.t('common.checking.confirmed', { summary }));
-  } catch (error) {
-    if (isRefusal(error))
-      showToast(
-        i18n.t('common.checking.refused', { summary, reason: getErrorMessage(error) }),
-        'error',
-      );
-  }
+  const reason = await findFailureReason(request);
+  if (!useSessionStore.getState().tokens) return;
+  if (reason) showToast(i18n.t('common.checking.refused', { summary, reason }), 'error');
+  else showToast(i18n.t('common.checking.confirmed', { summary }));
   await queryClient.invalidateQueries();
 }
 

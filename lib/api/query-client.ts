@@ -77,16 +77,18 @@ function serializeCache(client: PersistedClient): string {
   return JSON.stringify({ ...client, clientState: { mutations: [], queries } });
 }
 
-export const persistOptions: Omit<PersistQueryClientOptions, 'queryClient'> = {
-  persister: createAsyncStoragePersister({
-    storage: AsyncStorage,
-    key: 'query-cache',
-    serialize: serializeCache,
-  }),
-  maxAge: Infinity,
-  // Response shapes can change between releases, and the cache is only a copy of server data.
-  buster: Constants.expoConfig?.version,
-  dehydrateOptions: {
-    shouldDehydrateQuery: (query) => query.state.data !== undefined && !query.meta?.isTransient,
-  },
-};
+export function createPersistOptions(): Omit<PersistQueryClientOptions, 'queryClient'> {
+  return {
+    persister: createAsyncStoragePersister({
+      storage: AsyncStorage,
+      key: 'query-cache',
+      serialize: serializeCache,
+    }),
+    maxAge: Infinity,
+    // Response shapes can change between releases, and the cache is only a copy of server data.
+    buster: Constants.expoConfig?.version,
+    dehydrateOptions: {
+      shouldDehydrateQuery: (query) => query.state.data !== undefined && !query.meta?.isTransient,
+    },
+  };
+}
