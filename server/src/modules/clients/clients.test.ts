@@ -96,3 +96,14 @@ test("keeps a removed client's paid invoices", async ({ server }) => {
   expect((await api.get('/clients')).body.items).toEqual([]);
   expect((await api.get('/invoices')).body.items).toMatchObject([{ number: 'INV-0001' }]);
 });
+
+test('returns a removed client to the list when they are billed again', async ({ server }) => {
+  const { api, userId } = await server.createOwnerWithAccount();
+  const invoice = await createSentInvoice(server, { userId });
+  await recordCheck(server, invoice);
+  await api.delete(`/clients/${invoice.clientId}`).expect(204);
+
+  await api.post(`/invoices/${invoice.id}/duplicate`).expect(201);
+
+  expect((await api.get('/clients')).body.items).toMatchObject([{ name: 'Northwind Films' }]);
+});

@@ -30,3 +30,8 @@ export async function saveClient(
     .returning();
   return requireFound(client, 'client', id);
 }
+
+/** Returns a removed client to the list. */
+export async function restoreClient(db: Database, id: string): Promise<void> {
+  await db.update(clients).set({ removedAt: null }).where(eq(clients.id, id));
+}

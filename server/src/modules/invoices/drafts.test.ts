@@ -1,7 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { expect } from 'vitest';
 import { createClient, createDraftInvoice, createSentInvoice } from '@dev/scenarios/invoices';
-import { voidInvoice } from '@test/invoices';
 import { test } from '@test/test-server';
 
 async function createOwnerWithInput(server) {
@@ -131,9 +130,9 @@ test('makes one copy when a duplicate request is repeated', async ({ server }) =
 test("clears a void invoice's replacement when that draft is deleted", async ({ server }) => {
   const { api, userId } = await server.createOwnerWithAccount();
   const invoice = await createSentInvoice(server, { userId });
-  const replacement = await voidInvoice(server, invoice, true);
+  const { body } = await api.post(`/invoices/${invoice.id}/void`, { reissue: true });
 
-  await api.delete(`/invoices/${replacement?.id}`).expect(204);
+  await api.delete(`/invoices/${body.replacedById}`).expect(204);
 
   const response = await api.get(`/invoices/${invoice.id}`);
   expect(response.body).toMatchObject({ status: 'void', replacedById: null });

@@ -7,7 +7,7 @@ import { createId } from '@/db/columns';
 import { normalizeText } from '@/db/text-search';
 import { createConflict, createRefusal, type Problem } from '@/http/problem';
 import type { OwnerTransaction } from '@/journal/owner-transaction';
-import { getClientRow } from '@/modules/clients/clients';
+import { getClientRow, restoreClient } from '@/modules/clients/clients';
 import type { ClientRow } from '@/modules/clients/tables';
 import { estimateUsdCents } from '@/modules/rates/rates';
 import type { UserRow } from '@/modules/users/tables';
@@ -88,6 +88,7 @@ export async function saveDraft(
 ): Promise<InvoiceRow> {
   const { db, userId, owner, now } = transaction;
   const client = await getClientRow(db, { userId, id: input.clientId });
+  if (client.removedAt) await restoreClient(db, client.id);
   const amounts = calculateAmounts(input);
   const content = {
     ...amounts,

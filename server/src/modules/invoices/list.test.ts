@@ -1,6 +1,6 @@
 import { expect } from 'vitest';
 import { createDraftInvoice, createSentInvoice } from '@dev/scenarios/invoices';
-import { recordCheck, voidInvoice } from '@test/invoices';
+import { recordCheck } from '@test/invoices';
 import { test } from '@test/test-server';
 
 async function searchNumbers(api, query: string) {
@@ -47,7 +47,8 @@ test('matches LIKE wildcards in a query literally', async ({ server }) => {
 
 test('finds a void invoice', async ({ server }) => {
   const { api, userId } = await server.createOwnerWithAccount();
-  await voidInvoice(server, await createSentInvoice(server, { userId }));
+  const { id } = await createSentInvoice(server, { userId });
+  await api.post(`/invoices/${id}/void`).expect(200);
 
   expect(await searchNumbers(api, 'northwind')).toEqual(['INV-0001']);
 });

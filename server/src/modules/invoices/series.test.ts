@@ -1,6 +1,5 @@
 import { expect } from 'vitest';
 import { createSentInvoice, SAMPLE_CLIENT } from '@dev/scenarios/invoices';
-import { voidInvoice } from '@test/invoices';
 import { test } from '@test/test-server';
 import { runDueWork } from '@/jobs/due-work';
 import { invoiceSeriesWork } from './series';
@@ -75,8 +74,8 @@ test('hands the series to the reissue when its template is voided', async ({ ser
   const { api, userId } = await server.createOwnerWithAccount();
   const invoice = await createSentInvoice(server, { userId, recurring: 'weekly' });
 
-  const replacement = await voidInvoice(server, invoice, true);
+  const { body } = await api.post(`/invoices/${invoice.id}/void`, { reissue: true });
 
-  expect(replacement?.recurring).toBe('weekly');
-  expect((await api.get(`/invoices/${invoice.id}`)).body.series.nextRunDate).toBeNull();
+  expect(body.series.nextRunDate).toBeNull();
+  expect((await api.get(`/invoices/${body.replacedById}`)).body.recurring).toBe('weekly');
 });
