@@ -1,0 +1,67 @@
+import { useQuery } from '@tanstack/react-query';
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ClientOverview } from '@/components/clients/client-overview';
+import { RemoveClientButton } from '@/components/clients/remove-client-button';
+import { InvoiceRow } from '@/components/invoices/invoice-row';
+import { ListGroup } from '@/components/ui/card';
+import { StackHeader } from '@/components/ui/header';
+import { IconDisc } from '@/components/ui/icon';
+import { ListRow } from '@/components/ui/list-row';
+import { PagedList } from '@/components/ui/paged-list';
+import { QueryFallback } from '@/components/ui/query-status';
+import { Screen, ScreenFrame } from '@/components/ui/screen';
+import { SectionHeader } from '@/components/ui/section-header';
+import { DetailSkeleton } from '@/components/ui/skeleton';
+import { useInvoiceList } from '@/hooks/invoices/use-invoice-list';
+import { useToday } from '@/hooks/use-current-user';
+import { getClientOptions } from '@/lib/api/generated/@tanstack/react-query.gen';
+
+export default function ClientScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const today = useToday();
+  const clientQuery = useQuery(getClientOptions({ path: { id } }));
+  const listQuery = useInvoiceList({ clientId: id });
+  const client = clientQuery.data;
+
+  const header = (
+    <StackHeader title={t('invoices.clients.client')}>
+      {client && !client.removedAt && <RemoveClientButton client={client} />}
+    </StackHeader>
+  );
+  if (!client) {
+    return (
+      <Screen header={header}>
+        <QueryFallback query={clientQuery} skeleton={<DetailSkeleton />} />
+      </Screen>
+    );
+  }
+  return (
+    <ScreenFrame header={header}>
+      <PagedList
+        query={listQuery}
+        onRefresh={() => Promise.all([clientQuery.refetch(), listQuery.refetch()])}
+        header={
+          <>
+            <ClientOverview client={client} />
+            <SectionHeader title={t('invoices.title')} />
+          </>
+        }
+        renderRow={(invoice) => (
+          <InvoiceRow invoice={invoice} today={today} showsStatus showsClient={false} />
+        )}
+        empty={
+          <ListGroup>
+            <ListRow
+              title={t('invoices.clients.noInvoicesTitle')}
+              subtitle={t('invoices.clients.noInvoicesBody')}
+              leading={<IconDisc name="receipt-long" tone="muted" />}
+            />
+          </ListGroup>
+        }
+      />
+    </ScreenFrame>
+  );
+}

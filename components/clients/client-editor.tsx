@@ -1,0 +1,40 @@
+import { useMutation } from '@tanstack/react-query';
+import { randomUUID } from 'expo-crypto';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StackHeader } from '@/components/ui/header';
+import { Screen } from '@/components/ui/screen';
+import { useDiscardGuard } from '@/hooks/use-discard-guard';
+import { createClient, updateClient, type Client, type ClientInput } from '@/lib/api/generated';
+import { goBack } from '@/lib/navigation';
+import { showToast } from '@/lib/stores/toast';
+import { ClientForm, useClientForm } from './client-form';
+
+/** The whole screen that edits `client`, or adds a new one. */
+export function ClientEditor({ client }: { client?: Client }): ReactElement {
+  const { t } = useTranslation();
+  const form = useClientForm(client);
+  const discardGuard = useDiscardGuard(form.formState.isDirty);
+  // A retry after a timeout repeats this id, so it adds no second client.
+  const [newClientId] = useState(randomUUID);
+
+  const saving = useMutation({
+    mutationFn: (body: ClientInput) =>
+      client
+        ? updateClient({ path: { id: client.id }, body, throwOnError: true })
+        : createClient({ body: { ...body, id: newClientId }, throwOnError: true }),
+    onSuccess({ data: { name } }) {
+      showToast(t('invoices.clients.saved', { name }));
+      discardGuard.release();
+      goBack();
+    },
+  });
+
+  const title = t(client ? 'invoices.clients.edit' : 'invoices.clients.add');
+  return (
+    <Screen header={<StackHeader title={title} leading="close" />}>
+      <ClientForm form={form} submitLabel={t('common.save')} onSubmit={saving.mutateAsync} />
+      {discardGuard.sheet}
+    </Screen>
+  );
+}

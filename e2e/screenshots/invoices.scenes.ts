@@ -1,0 +1,167 @@
+import moment from 'moment';
+import { capture } from '../support/capture';
+import { createOwner, postToDevConsole } from '../support/server';
+import { expectText, openApp, pressButton, test } from '../support/test';
+
+async function createDraft(owner, client, unitCents: number, dueDayCount: number, input = {}) {
+  const [name, email, country = 'US'] = client;
+  const { items } = await owner.api.get(`/clients?query=${encodeURIComponent(email)}`);
+  const { id } = items[0] ?? (await owner.api.post('/clients', { name, email, country }));
+  return owner.api.post('/invoices', {
+    clientId: id,
+    items: [{ desc: 'Brand identity', qty: 1, unitCents }],
+    currency: 'USD',
+    dueDate: moment().add(dueDayCount, 'days').format('YYYY-MM-DD'),
+    ...input,
+  });
+}
+
+async function sendInvoice(...draft: Parameters<typeof createDraft>) {
+  return draft[0].api.post(`/invoices/${(await createDraft(...draft)).id}/send`);
+}
+
+async function protectInvoice(owner, invoice, option: string) {
+  const { id } = await owner.api.post('/protections', { invoiceId: invoice.id, option });
+  await postToDevConsole('/protection-approvals', { protectionId: id });
+}
+
+const ALDER = ['Alder House', 'billing@alder.example'];
+const KITE = ['Kite Bakery', 'hello@kitebakery.example'];
+const LUNE = ['Maison Lune', 'compta@maisonlune.example', 'FR'];
+const NORTHWIND = ['Northwind Films', 'billing@northwind.example'];
+const WELLINGTON = [
+  'Wellington & Montgomery International Architecture Partners',
+  'accounts.payable@wellington-montgomery.example',
+];
+
+async function createOwnerWithInvoices() {
+  const owner = await createOwner();
+  const paid = await sendInvoice(owner, ALDER, 240_000, 14);
+  await postToDevConsole('/invoice-payments', { invoiceId: paid.id });
+  const overdue = await sendInvoice(owner, WELLINGTON, 0, -9, {
+    items: [
+      {
+        desc: 'Wayfinding system for the north and south terminals',
+        qty: 1.5,
+        unitCents: 8_533_001,
+      },
+      { desc: 'Site visits', qty: 2.5, unitCents: 41_111 },
+    ],
+    discountCents: 50_000,
+    taxRatePercent: 8.875,
+    poNumber: 'PO-2027-1182',
+    notes: 'Thank you for your business.\nPlease quote the PO number with your payment.',
+    recurring: 'monthly',
+  });
+  await owner.api.post(`/invoices/${overdue.id}/payments`, {
+    amountCents: 13_900_000,
+    method: 'wire',
+  });
+  await fetch((await sendInvoice(owner, KITE, 37_550, 8)).paymentLink);
+  await sendInvoice(owner, LUNE, 123_457, 14, { currency: 'EUR' });
+  const guaranteed = await sendInvoice(owner, ALDER, 0, 19, {
+    items: [
+      { desc: 'Brand identity', qty: 1, unitCents: 380_000 },
+      { desc: 'Workshops', qty: 8, unitCents: 15_000 },
+    ],
+  });
+  await fetch(guaranteed.paymentLink);
+  await protectInvoice(owner, guaranteed, 'guarantee30');
+  await protectInvoice(owner, await sendInvoice(owner, NORTHWIND, 400_000, 28), 'immediate');
+  await createDraft(owner, KITE, 82_000, 30);
+  return owner;
+}
+
+test('empty invoices and clients', async ({ page }) => {
+  await openApp(page, await createOwner(), '/invoices');
+  await expectText(page, 'Create your first invoice');
+  await capture(page, 'invoices/01-empty');
+
+  await pressButton(page, 'More actions');
+  await capture(page, 'invoices/02-menu');
+
+  await pressButton(page, /^Clients/);
+  await expectText(page, 'Add your first client');
+  await capture(page, 'invoices/03-clients-empty');
+});
+
+test('invoice list and detail', async ({ page }) => {
+  await openApp(page, await createOwnerWithInvoices(), '/invoices');
+  await expectText(page, 'Northwind Films');
+  await capture(page, 'invoices/04-list');
+
+  await pressButton(page, /INV-0005/);
+  await expectText(page, 'We pay you if they have not');
+  await capture(page, 'invoices/05-guaranteed');
+
+  await pressButton(page, 'Remind');
+  await capture(page, 'invoices/06-remind');
+
+  await pressButton(page, 'Cancel');
+  await pressButton(page, 'More actions');
+  await capture(page, 'invoices/07-detail-menu');
+
+  await pressButton(page, /Void invoice/);
+  await expectText(page, 'Void INV-0005?');
+  await capture(page, 'invoices/08-void');
+
+  await pressButton(page, 'Void invoice');
+  await expectText(page, 'Was billed to Alder House');
+  await capture(page, 'invoices/09-voided');
+
+  await pressButton(page, 'Back');
+  await page.getByRole('radio', { name: /Overdue/ }).click();
+  await expectText(page, 'INV-0002');
+  await capture(page, 'invoices/10-overdue-list');
+
+  await pressButton(page, /INV-0002/);
+  await expectText(page, 'Payment recorded');
+  await capture(page, 'invoices/11-overdue');
+
+  await page.getByText('Repeats monthly').scrollIntoViewIfNeeded();
+  await capture(page, 'invoices/12-overdue-lines');
+
+  await pressButton(page, 'Back');
+  await page.getByRole('radio', { name: /Paid/ }).click();
+  await pressButton(page, /INV-0001/);
+  await expectText(page, 'Alder House paid');
+  await capture(page, 'invoices/13-paid');
+
+  await pressButton(page, 'Duplicate');
+  await capture(page, 'invoices/14-duplicate');
+
+  await pressButton(page, 'Send copy for $2,400.00');
+  await expectText(page, 'Alder House owes');
+  await capture(page, 'invoices/15-copy-sent');
+
+  await pressButton(page, 'Back');
+  await pressButton(page, 'Search invoices');
+  await page.getByRole('searchbox').fill('alder');
+  await page.waitForResponse(/query=alder/);
+  await capture(page, 'invoices/16-search');
+
+  await pressButton(page, 'Back');
+  await page.context().setOffline(true);
+  await expectText(page, "You're offline");
+  await capture(page, 'invoices/17-offline');
+});
+
+test('clients', async ({ page }) => {
+  await openApp(page, await createOwnerWithInvoices(), '/clients');
+  await expectText(page, 'Northwind Films');
+  await capture(page, 'invoices/18-clients');
+
+  await pressButton(page, /Alder House/);
+  await expectText(page, 'INV-0001');
+  await capture(page, 'invoices/19-client');
+
+  await pressButton(page, 'Remove client');
+  await pressButton(page, 'Remove client');
+  await expectText(page, 'still has an unpaid invoice');
+  await capture(page, 'invoices/20-remove-refused');
+
+  await pressButton(page, 'Cancel');
+  await pressButton(page, 'Edit');
+  await expectText(page, 'Edit client');
+  await capture(page, 'invoices/21-client-edit');
+});

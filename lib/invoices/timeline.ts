@@ -1,0 +1,81 @@
+import type { TimelineStep } from '@/components/ui/timeline';
+import type { Invoice, InvoiceEvent } from '@/lib/api/generated';
+import { countDaysBetween, formatCalendarDate, formatDateTime, formatShortDate } from '@/lib/dates';
+import { i18n } from '@/lib/i18n';
+import { isInvoiceOpen } from '@/shared/invoice-rules';
+
+type EventKind = InvoiceEvent['kind'];
+
+const DELIVERY_KINDS: EventKind[] = ['sent', 'resent', 'reminded', 'delivery_failed'];
+const FAILURE_KINDS: EventKind[] = [
+  'delivery_failed',
+  'payment_failed',
+  'payment_returned',
+  'dispute_lost',
+  'protection_rejected',
+];
+
+function buildEventStep({ kind, detail, occurredAt }: InvoiceEvent): TimelineStep {
+  // The detail of a delivery is its recipient, which the title names where it matters.
+  const details = [formatDateTime(occurredAt), DELIVERY_KINDS.includes(kind) ? null : detail];
+  return {
+    title: i18n.t(`invoices.timeline.${kind}`, { recipient: detail ?? '' }),
+    detail: details.filter(Boolean).join(' · '),
+    status: FAILURE_KINDS.includes(kind) ? 'failed' : 'done',
+  };
+}
+
+function buildDueStep(dueDate: string, today: string): TimelineStep {
+  const date = formatShortDate(dueDate);
+  const dayCount = countDaysBetween(today, dueDate);
+  if (dayCount < 0) {
+    return {
+      title: i18n.t('invoices.timeline.wasDue', { date }),
+      detail: i18n.t('invoices.daysLate', { count: -dayCount }),
+      status: 'failed',
+    };
+  }
+  return {
+    title: i18n.t('invoices.due', { date }),
+    detail:
+      dayCount === 0
+        ? i18n.t('common.today')
+        : i18n.t('invoices.timeline.dueIn', { count: dayCount }),
+    status: 'current',
+  };
+}
+
+/** What has happened, with an open invoice's due date and guarantee date in their order. */
+export function buildTimelineSteps(invoice: Invoice, today: string): TimelineStep[] {
+  const steps = invoice.timeline.map(buildEventStep);
+  if (!isInvoiceOpen(invoice)) return steps;
+
+  const firstLateIndex = invoice.timeline.findIndex(
+    ({ kind, occurredAt }) =>
+      kind !== 'sent' && formatCalendarDate(new Date(occurredAt)) > invoice.dueDate,
+  );
+  const dueIndex = firstLateIndex === -1 ? steps.length : firstLateIndex;
+  steps.splice(dueIndex, 0, buildDueStep(invoice.dueDate, today));
+
+  const guaranteeDate = findGuaranteeDate(invoice);
+  if (guaranteeDate) {
+    steps.push({
+      title: i18n.t('invoices.timeline.guarantee'),
+      detail: formatShortDate(guaranteeDate),
+      status: 'upcoming',
+    });
+  }
+  return steps;
+}
+
+export function findGuaranteeDate({ protection }: Invoice): string | null {
+  return protection?.state === 'approved' ? protection.guaranteeDate : null;
+}
+
+/** True when the latest e-mail was refused, and the client has not opened the link another way. */
+export function isInvoiceUndelivered(invoice: Invoice): boolean {
+  const deliveries = invoice.timeline.filter(({ kind }) => DELIVERY_KINDS.includes(kind));
+  return (
+    isInvoiceOpen(invoice) && !invoice.viewedAt && deliveries.at(-1)?.kind === 'delivery_failed'
+  );
+}
