@@ -41,7 +41,15 @@ export async function openApp(
     const query = {
       queryKey,
       queryHash: JSON.stringify(queryKey),
-      state: { data: user, dataUpdatedAt: Date.now(), status: 'success' },
+      state: {
+        data: user,
+        dataUpdatedAt: Date.now(),
+        status: 'success',
+        fetchStatus: 'idle',
+        dataUpdateCount: 1,
+        errorUpdateCount: 0,
+        fetchFailureCount: 0,
+      },
     };
     storage['signed-in'] = 'true';
     storage['dev.secure.tokens'] = JSON.stringify({ accessToken, refreshToken });
