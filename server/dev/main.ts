@@ -2,6 +2,7 @@ import { networkInterfaces } from 'node:os';
 import { setTimeout as sleep } from 'node:timers/promises';
 import cors from 'cors';
 import express from 'express';
+import type { Logger } from 'pino';
 import { z } from 'zod';
 import { createApp } from '@/app';
 import { assertDatabaseReachable } from '@/db/connection-check';
@@ -17,11 +18,12 @@ import { runEntryPoint } from '@/startup-error';
 import { startWorker } from '@/worker';
 import { createOffsetClock } from './clock';
 import { createConsoleApp } from './console/app';
-import { createDatabaseIfMissing, DATABASE_URL, MAINTENANCE_URL } from './databases';
+import { createDatabaseIfMissing, DATABASE_URL, dropDatabase, MAINTENANCE_URL } from './databases';
 import { createPartnerApp } from './fakes/fakes';
 import { startMailbox } from './mailbox';
 import { createSandbox, runUntilIdle, type Sandbox } from './sandbox';
-import { DEMO_OWNER_EMAIL, seedDatabase } from './seed/seed';
+import { DEMO_OWNER_EMAIL } from './seed/demo-owner';
+import { hasUnfinishedSeed, seedDatabase } from './seed/seed';
 
 const PARTNER_TICK_MS = 2_000;
 
@@ -30,6 +32,7 @@ const devEnvironmentSchema = serverEnvironmentSchema
   .extend({
     PUBLIC_HOST: z.string().optional(),
     LOG_LEVEL: z.string().default('warn'),
+    SEED: z.enum(['on', 'off']).default('on'),
   });
 
 /** Links must open on a phone, so they name this computer's address on the local network. */
@@ -52,18 +55,29 @@ async function runPartnerLoop(sandbox: Sandbox, signal: AbortSignal): Promise<vo
   }
 }
 
+/** Nothing is served until the seed ends, so a database with an unfinished seed holds no work. */
+async function prepareDatabase(logger: Logger): Promise<void> {
+  const databaseName = new URL(DATABASE_URL).pathname.slice(1);
+  await assertDatabaseReachable(MAINTENANCE_URL);
+  await createDatabaseIfMissing(databaseName);
+  if (await hasUnfinishedSeed(DATABASE_URL, logger)) {
+    await dropDatabase(databaseName);
+    await createDatabaseIfMissing(databaseName);
+  }
+  await migrateDatabase(DATABASE_URL);
+}
+
 await runEntryPoint(async () => {
   const {
     PORT,
     PUBLIC_HOST = findNetworkAddress(),
     LOG_LEVEL,
     CHROMIUM_PATH,
+    SEED,
   } = readEnvironment(devEnvironmentSchema);
-  await assertDatabaseReachable(MAINTENANCE_URL);
-  await createDatabaseIfMissing(new URL(DATABASE_URL).pathname.slice(1));
-  await migrateDatabase(DATABASE_URL);
-
   const logger = createLogger(LOG_LEVEL);
+  await prepareDatabase(logger);
+
   const db = createDatabase(DATABASE_URL, logger);
   const mailbox = await startMailbox();
   const publicUrl = `http://${PUBLIC_HOST}:${PORT}`;
@@ -76,7 +90,7 @@ await runEntryPoint(async () => {
     mailer: createSmtpMailer(mailbox.smtpUrl, 'hello@paidwick.example'),
     pdfRenderer: createPdfRenderer(CHROMIUM_PATH),
   });
-  await seedDatabase(sandbox);
+  if (SEED === 'on') await seedDatabase(sandbox);
 
   const servers = [
     await startServer(createConsoleApp(sandbox, mailbox), PORT + 1, '127.0.0.1'),
@@ -93,7 +107,7 @@ Paidwick is running on fakes.
   API            ${publicUrl}
   Staff console  http://localhost:${PORT}/staff
   Dev console    http://127.0.0.1:${PORT + 1}   (sign-in codes arrive in its mailbox)
-  Demo owner     ${DEMO_OWNER_EMAIL}   (more logins in dev/README.md)
+  Demo owner     ${SEED === 'on' ? DEMO_OWNER_EMAIL : 'not seeded'}   (more logins in dev/README.md)
 `);
 
   registerShutdown(logger, async () => {
