@@ -35,7 +35,7 @@ const moduleZones = MODULE_ORDER.flatMap((name, index) =>
   })),
 );
 
-const TEST_FILES = ['**/*.test.ts', 'test/**', '*.config.*'];
+const TEST_FILES = ['**/*.test.ts', 'test/**', 'benchmarks/**', '*.config.*'];
 
 export default defineConfig(
   { ignores: ['dist'] },
