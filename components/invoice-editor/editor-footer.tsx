@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/button';
 import { FormError } from '@/components/ui/form-fields';
+import { Notice } from '@/components/ui/notice';
 import type { DraftForm } from '@/hooks/invoice-editor/use-draft-form';
 import type { DraftSubmission } from '@/hooks/invoice-editor/use-draft-submission';
 import { useIsOffline } from '@/lib/stores/connection';
-import { Notice } from '@/components/ui/notice';
 import { LiveTotal } from './totals';
 
 interface EditorFooterProps {

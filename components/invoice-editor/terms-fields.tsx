@@ -27,6 +27,15 @@ export function TermsFields({ form }: { form: DraftForm }): ReactElement {
     <>
       <SectionHeader title={t('editor.terms.title')} />
       <DueDateField control={control} />
+      <ListGroup>
+        <SwitchRow
+          title={t('editor.terms.protect')}
+          subtitle={t('editor.terms.protectHint')}
+          leading={<IconDisc name="verified-user" />}
+          value={wantsProtection}
+          onValueChange={(value) => form.setValue('wantsProtection', value)}
+        />
+      </ListGroup>
       <View className="gap-1.5">
         <View className="flex-row gap-3">
           <CurrencyField form={form} currency={currency} className="flex-1" />
@@ -52,15 +61,6 @@ export function TermsFields({ form }: { form: DraftForm }): ReactElement {
           </Text>
         )}
       </View>
-      <ListGroup>
-        <SwitchRow
-          title={t('editor.terms.protect')}
-          subtitle={t('editor.terms.protectHint')}
-          leading={<IconDisc name="verified-user" />}
-          value={wantsProtection}
-          onValueChange={(value) => form.setValue('wantsProtection', value)}
-        />
-      </ListGroup>
       <FormTextField
         control={control}
         name="notes"

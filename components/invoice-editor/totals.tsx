@@ -47,18 +47,19 @@ export function LiveTotal({ form }: { form: DraftForm }): ReactElement {
   const { currency } = values;
   const { totalCents } = calculateDraftTotals(values);
   const usdRate = useUsdRate(currency);
-  const label =
-    usdRate === undefined
-      ? t('editor.totals.total')
-      : t('editor.totals.totalWithUsd', {
-          amount: formatAmount(convertToUsdCents(totalCents, currency, usdRate)),
-        });
   return (
-    <View accessible testID="live-total" className="flex-row items-center gap-3">
-      <Text color="muted" className="flex-1">
-        {label}
-      </Text>
-      <AmountText variant="heading" amountCents={totalCents} currency={currency} />
+    <View accessible testID="live-total" className="flex-row items-center justify-between gap-3">
+      <Text color="muted">{t('editor.totals.total')}</Text>
+      <View className="shrink items-end">
+        <AmountText variant="heading" amountCents={totalCents} currency={currency} />
+        {usdRate !== undefined && (
+          <Text variant="caption" color="muted">
+            {t('editor.totals.usdValue', {
+              amount: formatAmount(convertToUsdCents(totalCents, currency, usdRate)),
+            })}
+          </Text>
+        )}
+      </View>
     </View>
   );
 }

@@ -8,6 +8,7 @@ import {
 } from '@/lib/api/generated';
 import { getInvoiceQueryKey } from '@/lib/api/generated/@tanstack/react-query.gen';
 import { queryClient } from '@/lib/api/query-client';
+import { cacheInvoice } from '@/lib/invoices/cache';
 import {
   findLocalDraft,
   removeLocalClient,
@@ -21,10 +22,6 @@ import { isDraftBlank, type DraftValues } from './draft-values';
 
 /** Mutations that share a scope run one at a time, so an older upload never lands last. */
 export const DRAFT_MUTATION_SCOPE = { id: 'invoice-drafts' };
-
-export function cacheInvoice(invoice: Invoice): void {
-  queryClient.setQueryData(getInvoiceQueryKey({ path: { id: invoice.id } }), invoice);
-}
 
 function isDraftOnServer(id: string): boolean {
   const isCached = queryClient.getQueryData(getInvoiceQueryKey({ path: { id } })) !== undefined;

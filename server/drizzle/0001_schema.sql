@@ -81,6 +81,8 @@ CREATE TABLE "bill_payments" (
 	"user_id" uuid NOT NULL,
 	"payee_id" uuid NOT NULL,
 	"amount_cents" bigint NOT NULL,
+	"goal_id" uuid,
+	"goal_cents" bigint DEFAULT 0 NOT NULL,
 	"send_on" date NOT NULL,
 	"status" text NOT NULL,
 	"failure_reason" text,
@@ -108,7 +110,9 @@ CREATE TABLE "payees" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"user_id" uuid NOT NULL,
 	"biller_id" uuid NOT NULL,
-	"account_at_biller" text NOT NULL,
+	"encrypted_account" text NOT NULL,
+	"account_hash" text NOT NULL,
+	"masked_account" text NOT NULL,
 	"nickname" text,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	"removed_at" timestamp (3) with time zone
@@ -605,6 +609,7 @@ ALTER TABLE "transactions" ADD CONSTRAINT "transactions_user_id_users_id_fk" FOR
 ALTER TABLE "transactions" ADD CONSTRAINT "transactions_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "bill_payments" ADD CONSTRAINT "bill_payments_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "bill_payments" ADD CONSTRAINT "bill_payments_payee_id_payees_id_fk" FOREIGN KEY ("payee_id") REFERENCES "public"."payees"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "bill_payments" ADD CONSTRAINT "bill_payments_goal_id_goals_id_fk" FOREIGN KEY ("goal_id") REFERENCES "public"."goals"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "payees" ADD CONSTRAINT "payees_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "payees" ADD CONSTRAINT "payees_biller_id_billers_id_fk" FOREIGN KEY ("biller_id") REFERENCES "public"."billers"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "charges" ADD CONSTRAINT "charges_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -677,7 +682,7 @@ CREATE INDEX "bill_payments_due_index" ON "bill_payments" USING btree ("send_on"
 CREATE INDEX "bill_payments_upcoming_index" ON "bill_payments" USING btree ("user_id","send_on","id") WHERE "bill_payments"."status" = 'scheduled';--> statement-breakpoint
 CREATE INDEX "billers_similarity_index" ON "billers" USING gist ("search_name" gist_trgm_ops);--> statement-breakpoint
 CREATE INDEX "payees_user_id_index" ON "payees" USING btree ("user_id");--> statement-breakpoint
-CREATE UNIQUE INDEX "payees_one_per_account" ON "payees" USING btree ("user_id","biller_id","account_at_biller") WHERE "payees"."removed_at" is null;--> statement-breakpoint
+CREATE UNIQUE INDEX "payees_one_per_account" ON "payees" USING btree ("user_id","biller_id","account_hash") WHERE "payees"."removed_at" is null;--> statement-breakpoint
 CREATE INDEX "charges_user_id_created_at_id_index" ON "charges" USING btree ("user_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "charges_user_id_status_created_at_id_index" ON "charges" USING btree ("user_id","status","created_at","id");--> statement-breakpoint
 CREATE INDEX "charges_user_id_method_created_at_id_index" ON "charges" USING btree ("user_id","method","created_at","id");--> statement-breakpoint
