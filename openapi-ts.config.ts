@@ -7,7 +7,8 @@ export default defineConfig({
   plugins: [
     { name: '@hey-api/client-axios', throwOnError: true },
     '@hey-api/typescript',
-    '@hey-api/sdk',
+    // The axios interceptor adds the bearer token.
+    { name: '@hey-api/sdk', auth: false },
     '@tanstack/react-query',
   ],
 });

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import * as Progress from 'react-native-progress';
+// The package root also bundles react-native-svg, for shapes that the app does not draw.
+import Bar from 'react-native-progress/Bar';
 import type { Tone } from '@/constants/tones';
 import { useColors } from '@/hooks/use-colors';
 
@@ -25,7 +26,7 @@ export function ProgressBar({
       aria-valuemax={100}
       aria-valuenow={Math.round(progress * 100)}
     >
-      <Progress.Bar
+      <Bar
         progress={progress}
         width={null}
         height={8}
