@@ -14,9 +14,10 @@ export interface Config extends Settings {
   keys: {
     accessToken: webcrypto.CryptoKey;
     refreshToken: Uint8Array;
-    /** Keyed hashes of sign-in codes, rate-limit keys and CSRF tokens. */
+    /** Keyed hashes of sign-in codes, rate-limit keys, CSRF tokens and payees' accounts. */
     hash: Uint8Array;
     mailQueue: Uint8Array;
+    payeeAccount: Uint8Array;
   };
 }
 
@@ -41,6 +42,7 @@ export async function createConfig(
     refreshToken: deriveKey(secrets.tokenSecret, 'refresh-token'),
     hash: deriveKey(secrets.dataSecret, 'hash'),
     mailQueue: deriveKey(secrets.dataSecret, 'mail-queue'),
+    payeeAccount: deriveKey(secrets.dataSecret, 'payee-account'),
   };
   return { ...settings, keys };
 }

@@ -1,14 +1,14 @@
-import { EncryptJWT, jwtDecrypt } from 'jose';
 import type { Config } from '@/config';
 import type { Database } from '@/db/database';
+import { decryptText, encryptText } from '@/encryption';
 import { defineJob } from '@/jobs/job';
 import { renderMail, type Mail } from './template';
 
 export const sendMailJob = defineJob<{ encryptedMail: string }>(
   'send_mail',
   async ({ config, mailer }, { encryptedMail }) => {
-    const { payload } = await jwtDecrypt<{ mail: Mail }>(encryptedMail, config.keys.mailQueue);
-    await mailer.send(renderMail(payload.mail));
+    const mail = JSON.parse(await decryptText(config.keys.mailQueue, encryptedMail)) as Mail;
+    await mailer.send(renderMail(mail));
   },
 );
 
@@ -17,8 +17,6 @@ export async function enqueueMail(
   { db, config }: { db: Database; config: Config },
   mail: Mail,
 ): Promise<void> {
-  const encryptedMail = await new EncryptJWT({ mail })
-    .setProtectedHeader({ alg: 'dir', enc: 'A256GCM' })
-    .encrypt(config.keys.mailQueue);
+  const encryptedMail = await encryptText(config.keys.mailQueue, JSON.stringify(mail));
   await sendMailJob.enqueue(db, { encryptedMail });
 }

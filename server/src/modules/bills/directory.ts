@@ -3,9 +3,9 @@ import moment from 'moment';
 import { createId } from '@/db/columns';
 import { runTransaction, type Database } from '@/db/database';
 import type { Dependencies } from '@/dependencies';
-import { createProblem } from '@/http/problem';
 import { defineJob } from '@/jobs/job';
 import type { DirectoryEntry } from '@/providers/billers';
+import { awaitProviderResponse } from '@/providers/lookups';
 import { normalizeBillerName } from './biller-names';
 import { billerDirectoryState, billers } from './tables';
 
@@ -52,13 +52,9 @@ async function loadDirectory({
   clock,
   logger,
 }: Dependencies): Promise<void> {
-  const entries = await providers.billers.listBillers().catch((error: unknown) => {
-    logger.warn({ err: error }, 'biller directory request failed');
-    throw createProblem(503, {
-      code: 'directory_unavailable',
-      detail: 'billers.listBillers failed and no copy of the directory exists',
-      userMessage: "We couldn't load the list of billers. Try again in a moment.",
-    });
+  const entries = await awaitProviderResponse(logger, providers.billers.listBillers(), {
+    code: 'directory_unavailable',
+    userMessage: "We couldn't load the list of billers. Try again in a moment.",
   });
   await runTransaction(pooledDb, async (db) => {
     // A concurrent first search waits on this insert and then finds the directory loaded.

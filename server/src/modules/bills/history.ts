@@ -20,7 +20,7 @@ export interface PaymentRows {
 }
 
 export function serializeBillPayment(rows: PaymentRows): BillPayment {
-  const { userId, ...payment } = rows.payment;
+  const { userId, goalCents, ...payment } = rows.payment;
   return { ...payment, payee: serializePayee(rows) };
 }
 

@@ -1,12 +1,15 @@
 import { and, eq, isNull } from 'drizzle-orm';
 import { getOnlyRow, type Database } from '@/db/database';
+import { encryptText } from '@/encryption';
 import { createConflict, createRefusal, requireFound } from '@/http/problem';
 import type { OwnerTransaction } from '@/journal/owner-transaction';
 import { requireInternalAccount } from '@/modules/accounts/accounts';
+import { POLICY } from '@/policy';
+import { signText } from '@/signatures';
 import type { Payee, PayeeInput } from './schemas';
 import { billers, billPayments, payees, type BillerRow, type PayeeRow } from './tables';
 
-const MAXIMUM_PAYEE_COUNT = 200;
+const { maximumPayeeCount } = POLICY.bills;
 const VISIBLE_CHARACTER_COUNT = 4;
 
 /** Shows at most half of a short number. */
@@ -23,7 +26,7 @@ export function serializePayee({ payee, biller }: { payee: PayeeRow; biller: Bil
     category: biller.category,
     nickname: payee.nickname,
     name: payee.nickname ?? biller.name,
-    accountAtBiller: maskAccountNumber(payee.accountAtBiller),
+    accountAtBiller: payee.maskedAccount,
     isRemoved: payee.removedAt !== null,
   };
 }
@@ -58,7 +61,7 @@ export async function createPayee(
   transaction: OwnerTransaction,
   { billerId, accountAtBiller, nickname }: PayeeInput,
 ): Promise<Payee> {
-  const { db, userId, now } = transaction;
+  const { db, config, userId, now } = transaction;
   await requireInternalAccount(transaction);
   const [listedBiller] = await db
     .select()
@@ -70,20 +73,28 @@ export async function createPayee(
     payees,
     and(eq(payees.userId, userId), isNull(payees.removedAt)),
   );
-  if (payeeCount >= MAXIMUM_PAYEE_COUNT) {
+  if (payeeCount >= maximumPayeeCount) {
     throw createRefusal({
       code: 'too_many_payees',
-      detail: `userId ${userId} already has ${MAXIMUM_PAYEE_COUNT} payees`,
-      userMessage: `You can have up to ${MAXIMUM_PAYEE_COUNT} payees. Remove one to add another.`,
+      detail: `userId ${userId} already has ${maximumPayeeCount} payees`,
+      userMessage: `You can have up to ${maximumPayeeCount} payees. Remove one to add another.`,
     });
   }
 
   const payee = getOnlyRow(
     await db
       .insert(payees)
-      .values({ userId, billerId, accountAtBiller, nickname: nickname || null, createdAt: now })
+      .values({
+        userId,
+        billerId,
+        encryptedAccount: await encryptText(config.keys.payeeAccount, accountAtBiller),
+        accountHash: signText(config.keys.hash, `payee:${userId}:${accountAtBiller}`),
+        maskedAccount: maskAccountNumber(accountAtBiller),
+        nickname: nickname || null,
+        createdAt: now,
+      })
       .onConflictDoUpdate({
-        target: [payees.userId, payees.billerId, payees.accountAtBiller],
+        target: [payees.userId, payees.billerId, payees.accountHash],
         targetWhere: isNull(payees.removedAt),
         set: { nickname: nickname || payees.nickname },
       })

@@ -1,5 +1,6 @@
 import { expect } from 'vitest';
 import { addPayee, payBill, returnBillPayment } from '@dev/scenarios/bills';
+import { searchDatabase } from '@test/search-database';
 import { test } from '@test/test-server';
 import { runOwnerTransaction } from '@/journal/owner-transaction';
 import { setAccountFrozen } from '@/modules/accounts/freezing';
@@ -219,4 +220,12 @@ test("returns 404 for another owner's payee and payment", async ({ server }) => 
   ]);
 
   expect(responses.map(({ status }) => status)).toEqual([404, 404, 404, 404]);
+});
+
+test("keeps a payee's account number out of the database", async ({ server }) => {
+  const { postPayment } = await createOwnerWithPayee(server, { accountAtBiller: 'QZ880214417' });
+
+  await postPayment(8_410, TODAY).expect(201);
+
+  expect(await searchDatabase(server.db, 'QZ880214417')).toEqual([]);
 });

@@ -7,6 +7,7 @@ import { createConflict, createRefusal, type Problem } from '@/http/problem';
 import { isLocalDateReached, type DueWork } from '@/jobs/due-work';
 import { runOwnerTransaction, type OwnerTransaction } from '@/journal/owner-transaction';
 import { requireInternalAccount } from '@/modules/accounts/accounts';
+import { getGoal } from '@/modules/goals/goals';
 import { users } from '@/modules/users/tables';
 import { getBillPayment, serializeBillPayment } from './history';
 import { getPayeeRows } from './payees';
@@ -42,6 +43,8 @@ export async function createBillPayment(
     });
   }
 
+  if (input.goalId) await getGoal(transaction, input.goalId);
+
   const row = getOnlyRow(
     await db
       .insert(billPayments)
@@ -74,7 +77,7 @@ export async function cancelBillPayment(
       detail: `bill payment ${id} is ${payment.status}`,
       userMessage:
         payment.status === 'sent'
-          ? "This payment was already sent, so it can't be cancelled."
+          ? "This payment was already sent, so it can't be canceled."
           : "This payment didn't go through, so there's nothing to cancel.",
     });
   }

@@ -63,7 +63,14 @@ export const payeeSchema = z
 export type Payee = z.infer<typeof payeeSchema>;
 
 export const billPaymentInputSchema = z
-  .object({ payeeId: idField, amountCents: amountCentsField, sendOn: dateField })
+  .object({
+    payeeId: idField,
+    amountCents: amountCentsField,
+    sendOn: dateField,
+    goalId: idField
+      .optional()
+      .meta({ description: 'This goal pays first, and available the rest.' }),
+  })
   .meta({ id: 'BillPaymentInput' });
 
 export type BillPaymentInput = z.output<typeof billPaymentInputSchema>;
@@ -77,6 +84,7 @@ export const billPaymentSchema = z
     id: z.uuid(),
     payeeId: z.uuid(),
     payee: payeeSchema,
+    goalId: z.uuid().nullable(),
     amountCents: z.int(),
     sendOn: z.iso.date(),
     status: z.enum(BILL_PAYMENT_STATUSES),

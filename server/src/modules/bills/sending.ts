@@ -1,6 +1,7 @@
 import { eq } from 'drizzle-orm';
 import { formatAmount } from '@shared/amounts';
 import type { Database } from '@/db/database';
+import { decryptText } from '@/encryption';
 import type { Problem } from '@/http/problem';
 import { getBalanceCents } from '@/journal/balances';
 import { releaseHold, settleHold } from '@/journal/holds';
@@ -21,7 +22,8 @@ import { notifyOwner } from '@/modules/notifications/notifications';
 import { defineOperation } from '@/providers/operations';
 import type { ProviderResult } from '@/providers/provider';
 import type { OperationRow } from '@/providers/tables';
-import { getBillPayment, getPaymentRows } from './history';
+import { findFundingGoal, restoreGoalShare, withdrawGoalShare } from './goal-funding';
+import { getPaymentRows, serializeBillPayment } from './history';
 import type { BillPayment } from './schemas';
 import { billPayments, type BillPaymentRow } from './tables';
 
@@ -86,27 +88,29 @@ async function applyNetworkResult(
     return;
   }
 
-  const payment = await getBillPayment(db, { userId, id });
+  const rows = await getPaymentRows(db, { userId, id });
+  const payment = serializeBillPayment(rows);
   if (status === 'returned') {
     await creditReturn(transaction, payment);
   } else {
     await releaseHold(transaction, operation);
     await finishTransaction(transaction, { id, failureReason });
   }
+  await restoreGoalShare(transaction, payment, rows.payment.goalCents);
   await updateBillPayment(db, id, { status: 'failed', failureReason });
   await notifyFailure(transaction, payment, failureReason);
 }
 
 export const billPaymentOperation = defineOperation<ProviderResult>({
   kind: 'bill_payment',
-  async send({ db, providers }, { id: operationId, userId, subjectId }) {
+  async send({ db, config, providers }, { id: operationId, userId, subjectId }) {
     const { payment, payee, biller } = await getPaymentRows(db, { userId, id: subjectId });
     const account = await findInternalAccount({ db, userId });
     if (!account?.providerRef) throw new Error(`userId ${userId} has no open internal account`);
     return providers.billers.sendPayment({
       operationId,
       billerRef: biller.providerRef,
-      accountAtBiller: payee.accountAtBiller,
+      accountAtBiller: await decryptText(config.keys.payeeAccount, payee.encryptedAccount),
       amountCents: payment.amountCents,
       sourceAccountRef: account.providerRef,
     });
@@ -125,7 +129,9 @@ export async function sendBillPayment(
 ): Promise<Problem | null> {
   const { id, amountCents } = payment;
   const account = await requireInternalAccount(transaction);
-  const availableCents = await getBalanceCents(transaction, 'available');
+  const goal = await findFundingGoal(transaction, payment);
+  const goalCents = Math.min(goal?.balanceCents ?? 0, amountCents);
+  const availableCents = (await getBalanceCents(transaction, 'available')) + goalCents;
   const refusal = findDebitRefusal({ ...account, availableCents }, amountCents);
   if (refusal) {
     const failureReason = refusal.body.userMessage;
@@ -134,7 +140,8 @@ export async function sendBillPayment(
     return refusal;
   }
 
-  await updateBillPayment(transaction.db, id, { status: 'sent' });
+  if (goal) await withdrawGoalShare(transaction, payment, { goal, goalCents });
+  await updateBillPayment(transaction.db, id, { status: 'sent', goalCents });
   await recordPendingTransaction(transaction, buildActivityRow(payment));
   await billPaymentOperation.create(transaction, { subjectId: id, holdCents: amountCents });
   return null;

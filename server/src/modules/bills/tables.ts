@@ -2,6 +2,7 @@ import { isNull, sql } from 'drizzle-orm';
 import { boolean, index, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 import { BILLER_CATEGORIES } from '@shared/bills';
 import { centsColumn, dateColumn, idColumn, instantColumn } from '@/db/columns';
+import { goals } from '@/modules/goals/tables';
 import { ownerColumn } from '@/modules/users/tables';
 
 export const BILL_PAYMENT_STATUSES = ['scheduled', 'sent', 'failed', 'cancelled'] as const;
@@ -42,8 +43,12 @@ export const payees = pgTable(
     billerId: uuid()
       .notNull()
       .references(() => billers.id),
-    /** Goes to `Billers` only. Responses carry it masked. */
-    accountAtBiller: text().notNull(),
+    /** The account number at the biller. Only `Billers` receives it decrypted. */
+    encryptedAccount: text().notNull(),
+    /** A keyed hash of the number, by which a repeated payee is found. */
+    accountHash: text().notNull(),
+    /** Such as "··4417". */
+    maskedAccount: text().notNull(),
     nickname: text(),
     createdAt: instantColumn().notNull(),
     removedAt: instantColumn(),
@@ -51,7 +56,7 @@ export const payees = pgTable(
   (table) => [
     index().on(table.userId),
     uniqueIndex('payees_one_per_account')
-      .on(table.userId, table.billerId, table.accountAtBiller)
+      .on(table.userId, table.billerId, table.accountHash)
       .where(isNull(table.removedAt)),
   ],
 );
@@ -67,6 +72,9 @@ export const billPayments = pgTable(
       .notNull()
       .references(() => payees.id),
     amountCents: centsColumn().notNull(),
+    /** The goal that pays first, and what it paid when the payment was sent. */
+    goalId: uuid().references(() => goals.id),
+    goalCents: centsColumn().notNull().default(0),
     sendOn: dateColumn().notNull(),
     status: text({ enum: BILL_PAYMENT_STATUSES }).notNull(),
     failureReason: text(),

@@ -56,7 +56,13 @@ async function eraseBanking(transaction: OwnerTransaction): Promise<void> {
     .where(eq(goals.userId, userId));
   await db
     .update(payees)
-    .set({ accountAtBiller: '', nickname: null, removedAt: now })
+    .set({
+      encryptedAccount: '',
+      accountHash: '',
+      maskedAccount: '',
+      nickname: null,
+      removedAt: now,
+    })
     .where(eq(payees.userId, userId));
 }
 
