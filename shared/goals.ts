@@ -1,5 +1,3 @@
-export const MAXIMUM_GOAL_COUNT = 30;
-
 const TOTAL_PERCENT = 100;
 
 interface GoalRule {

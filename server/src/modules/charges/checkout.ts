@@ -1,6 +1,7 @@
 import { formatAmount } from '@shared/amounts';
 import type { Dependencies } from '@/dependencies';
 import { createConflict, createRefusal } from '@/http/problem';
+import { INTERVAL_UNITS, type Interval } from '@/intervals';
 import { runOwnerTransaction, type OwnerTransaction } from '@/journal/owner-transaction';
 import { beginOnlinePayment } from '@/modules/invoice-payments/online-payments';
 import type { InvoiceRow } from '@/modules/invoices/tables';
@@ -9,7 +10,7 @@ import type { UserRow } from '@/modules/users/tables';
 import { getBusinessName } from '@/modules/users/users';
 import { formatMethodLabel, getCharge } from './charges';
 import { createCharge, runCharge } from './creation';
-import { getPaymentRequest, INTERVAL_UNITS, updatePaymentRequest } from './payment-requests';
+import { getPaymentRequest, updatePaymentRequest } from './payment-requests';
 import { resolveHostedMethod, saveMethod, type HostedMethod } from './saved-methods';
 import type { Charge, CheckoutInput, PaymentRequest } from './schemas';
 import type { PaymentRequestRow } from './tables';
@@ -22,10 +23,10 @@ export type StartPlan = (
   terms: {
     clientId: string;
     amountCents: number;
-    interval: 'weekly' | 'monthly';
+    interval: Interval;
     description?: string;
   },
-) => Promise<string | undefined>;
+) => Promise<string>;
 
 /** The sentence beside the consent box, which is also the sentence that is recorded. */
 export function buildConsentText(owner: UserRow, terms?: RequestTerms): string {

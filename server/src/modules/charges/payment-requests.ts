@@ -1,4 +1,3 @@
-import { randomBytes } from 'node:crypto';
 import { and, desc, eq, gt, isNull, type SQL } from 'drizzle-orm';
 import moment from 'moment';
 import { formatAmount } from '@shared/amounts';
@@ -8,12 +7,15 @@ import { formatLongInstant } from '@/dates';
 import { createId } from '@/db/columns';
 import type { Database } from '@/db/database';
 import { createConflict, requireFound } from '@/http/problem';
+import { INTERVAL_UNITS } from '@/intervals';
 import type { OwnerTransaction } from '@/journal/owner-transaction';
+import { createLinkToken, isLinkToken } from '@/link-tokens';
 import { requirePayoutAccount } from '@/modules/accounts/accounts';
 import { getClientRow } from '@/modules/clients/clients';
 import { clients } from '@/modules/clients/tables';
 import { users } from '@/modules/users/tables';
 import { getBusinessName } from '@/modules/users/users';
+import { POLICY } from '@/policy';
 import { mailClient } from './receipts';
 import type { PaymentRequest, PaymentRequestInput } from './schemas';
 import { paymentRequests, type PaymentRequestRow } from './tables';
@@ -25,12 +27,6 @@ interface OwnerScope {
   userId: string;
   now: Date;
 }
-
-const LINK_LIFETIME_DAYS = 14;
-const TOKEN_BYTE_COUNT = 24;
-const TOKEN_PATTERN = /^[\w-]{1,64}$/;
-
-export const INTERVAL_UNITS = { weekly: 'week', monthly: 'month' } as const;
 
 function deriveStatus(row: PaymentRequestRow, now: Date): PaymentRequest['status'] {
   if (row.completedAt) return 'completed';
@@ -78,7 +74,7 @@ export async function findPaymentRequestByToken(
   db: Database,
   token: string,
 ): Promise<PaymentRequestRow | undefined> {
-  if (!TOKEN_PATTERN.test(token)) return undefined;
+  if (!isLinkToken(token)) return undefined;
   const [result] = await db
     .select({ row: paymentRequests })
     .from(paymentRequests)
@@ -127,10 +123,10 @@ export async function createPaymentRequest(
     ...input,
     id,
     userId,
-    token: randomBytes(TOKEN_BYTE_COUNT).toString('base64url'),
+    token: createLinkToken(),
     createdAt: now,
     emailedAt: sendEmail ? now : null,
-    expiresAt: moment.utc(now).add(LINK_LIFETIME_DAYS, 'days').toDate(),
+    expiresAt: moment.utc(now).add(POLICY.paymentRequests.lifetimeDays, 'days').toDate(),
   });
   const request = await getPaymentRequest(transaction, id);
   if (sendEmail) await mailRequest(transaction, request);

@@ -1,9 +1,10 @@
 import { idParamsSchema } from '@/http/fields';
 import { defineMoneyRoute } from '@/http/money-route';
 import { createPageSchema } from '@/http/pagination';
-import { consumeRateLimit, type RateLimit } from '@/http/rate-limit';
+import { consumeRateLimit } from '@/http/rate-limit';
 import { defineFileRoute, defineRoute } from '@/http/route';
 import { runOwnerTransaction } from '@/journal/owner-transaction';
+import { RATE_LIMITS } from '@/policy';
 import { getCharge, getChargeDetail, listCharges } from './charges';
 import { chargeClient, runCharge } from './creation';
 import {
@@ -28,13 +29,6 @@ import {
   refundSchema,
 } from './schemas';
 import { getChargeQuote, getChargeSummary } from './summary';
-
-const PAYMENT_REQUEST_LIMIT: RateLimit = {
-  name: 'payment_requests',
-  maximumCount: 100,
-  windowSeconds: 3_600,
-  userMessage: 'You can create up to 100 payment links an hour. Try again later.',
-};
 
 export const chargeRoutes = [
   defineRoute({
@@ -129,7 +123,7 @@ export const paymentRequestRoutes = [
     body: paymentRequestInputSchema,
     response: paymentRequestSchema,
     async handle({ dependencies, userId, body }) {
-      await consumeRateLimit(dependencies, PAYMENT_REQUEST_LIMIT, userId);
+      await consumeRateLimit(dependencies, RATE_LIMITS.paymentRequests, userId);
       return runOwnerTransaction(dependencies, userId, (transaction) =>
         createPaymentRequest(transaction, body),
       );

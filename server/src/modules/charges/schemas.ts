@@ -8,7 +8,8 @@ import {
   instantField,
 } from '@/http/fields';
 import { pageQuerySchema } from '@/http/pagination';
-import { CHARGE_METHODS, CHARGE_STATUSES, REFUND_STATUSES, REQUEST_INTERVALS } from './tables';
+import { INTERVALS } from '@/intervals';
+import { CHARGE_METHODS, CHARGE_STATUSES, REFUND_STATUSES } from './tables';
 
 const chargeMethodSchema = z.enum(CHARGE_METHODS).meta({ id: 'ChargeMethod' });
 const chargeStatusSchema = z.enum(CHARGE_STATUSES).meta({ id: 'ChargeStatus' });
@@ -137,7 +138,7 @@ export const paymentRequestInputSchema = z
   .object({
     clientId: idField,
     amountCents: amountCentsField.optional(),
-    interval: z.enum(REQUEST_INTERVALS).optional(),
+    interval: z.enum(INTERVALS).optional(),
     description: descriptionField,
     sendEmail: z.boolean().optional(),
   })
@@ -154,7 +155,7 @@ export const paymentRequestSchema = z
     clientName: z.string(),
     clientEmail: z.string(),
     amountCents: z.int().nullable(),
-    interval: z.enum(REQUEST_INTERVALS).nullable(),
+    interval: z.enum(INTERVALS).nullable(),
     description: z.string().nullable(),
     url: z.string(),
     status: z.enum(['open', 'completed', 'cancelled', 'expired']),

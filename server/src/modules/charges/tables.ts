@@ -2,6 +2,7 @@ import { sql } from 'drizzle-orm';
 import { check, index, jsonb, numeric, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { CURRENCY_CODES } from '@shared/currencies';
 import { centsColumn, idColumn, instantColumn } from '@/db/columns';
+import { INTERVALS } from '@/intervals';
 import { clients } from '@/modules/clients/tables';
 import { invoices } from '@/modules/invoices/tables';
 import { ownerColumn } from '@/modules/users/tables';
@@ -9,7 +10,6 @@ import { ownerColumn } from '@/modules/users/tables';
 export const CHARGE_METHODS = ['card_present', 'card_not_present', 'bank'] as const;
 export const CHARGE_STATUSES = ['pending', 'succeeded', 'failed', 'refunded', 'disputed'] as const;
 export const REFUND_STATUSES = ['pending', 'succeeded', 'failed'] as const;
-export const REQUEST_INTERVALS = ['weekly', 'monthly'] as const;
 
 function clientColumn() {
   return uuid()
@@ -133,7 +133,7 @@ export const paymentRequests = pgTable(
     /** The secret part of the link. */
     token: text().notNull().unique(),
     amountCents: centsColumn(),
-    interval: text({ enum: REQUEST_INTERVALS }),
+    interval: text({ enum: INTERVALS }),
     description: text(),
     /** The latest attempt to pay. */
     chargeId: uuid().references(() => charges.id),

@@ -1,11 +1,11 @@
 import type { Module } from '@/modules/module';
 import { disputeEventHandler } from './network-events';
-import { disputeDeadlines, disputeResponseOperation } from './responses';
+import { disputeDeadlineWork, disputeResponseOperation } from './responses';
 import { disputeRoutes } from './routes';
 
 export const disputesModule: Module = {
   routes: disputeRoutes,
   operations: [disputeResponseOperation],
   eventHandlers: [disputeEventHandler],
-  dueWork: [disputeDeadlines],
+  dueWork: [disputeDeadlineWork],
 };

@@ -119,7 +119,7 @@ async function remindOwner(transaction: OwnerTransaction, dispute: DisputeRow): 
 }
 
 /** Sends the reminders, and at `respondBy` submits whatever is attached. */
-export const disputeDeadlines: DueWork = {
+export const disputeDeadlineWork: DueWork = {
   name: 'dispute_deadlines',
   listDue: (db, { now, limit }) =>
     db

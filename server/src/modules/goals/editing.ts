@@ -1,9 +1,10 @@
 import { eq } from 'drizzle-orm';
-import { calculateFreePercent, MAXIMUM_GOAL_COUNT } from '@shared/goals';
+import { calculateFreePercent } from '@shared/goals';
 import { createId } from '@/db/columns';
 import { createRefusal, requireFound } from '@/http/problem';
 import type { OwnerTransaction } from '@/journal/owner-transaction';
 import { requireInternalAccount } from '@/modules/accounts/accounts';
+import { POLICY } from '@/policy';
 import { getGoal, listGoals } from './goals';
 import { getFirstOfNextMonth } from './monthly-sweeps';
 import { moveGoalFunds } from './movements';
@@ -57,11 +58,11 @@ export async function createGoal(transaction: OwnerTransaction, input: GoalInput
   const { db, userId, now, today } = transaction;
   await requireInternalAccount(transaction);
   const otherGoals = await listGoals(transaction);
-  if (otherGoals.length >= MAXIMUM_GOAL_COUNT) {
+  if (otherGoals.length >= POLICY.goals.maximumCount) {
     throw createRefusal({
       code: 'too_many_goals',
-      detail: `userId ${userId} already has ${MAXIMUM_GOAL_COUNT} goals`,
-      userMessage: `You can have up to ${MAXIMUM_GOAL_COUNT} goals. Delete one to add another.`,
+      detail: `userId ${userId} already has ${POLICY.goals.maximumCount} goals`,
+      userMessage: `You can have up to ${POLICY.goals.maximumCount} goals. Delete one to add another.`,
     });
   }
   const values = buildGoalValues(input, today);

@@ -23,7 +23,7 @@ const selectGoals = defineStatement((db) =>
     .prepare('select_goals'),
 );
 
-/** Lists the owner's goals, oldest first. `MAXIMUM_GOAL_COUNT` bounds the list. */
+/** Lists the owner's goals, oldest first. `POLICY.goals.maximumCount` bounds the list. */
 export async function listGoals({ db, userId, today }: GoalReader): Promise<Goal[]> {
   const results = await selectGoals(db).execute({ userId });
   return results.map(({ row, balanceCents }) => {

@@ -1,13 +1,9 @@
 import { and, countDistinct, eq, isNotNull, isNull, lt, or, sql } from 'drizzle-orm';
 import { getOnlyRow, type Database } from '@/db/database';
 import { protections } from '@/modules/protections/tables';
+import { POLICY } from '@/policy';
 import type { CreditProfile } from './schemas';
 import { invoicePayments } from './tables';
-
-const MILESTONES: CreditProfile['milestones'] = [
-  { service: 'credit_line', requiredProtectedCount: 5, requiredOnTimeRate: 0.8 },
-  { service: 'client_pay_later', requiredProtectedCount: 10, requiredOnTimeRate: 0.9 },
-];
 
 /** An approved protection counts, unless a void or a refund ended it before any funding. */
 function countProtectedInvoices(db: Database, userId: string): Promise<number> {
@@ -50,7 +46,7 @@ export async function getCreditProfile(db: Database, userId: string): Promise<Cr
     countPaidInvoices(db, userId),
   ]);
   const onTimeRate = paidCount === 0 ? 0 : onTimeCount / paidCount;
-  const reachedMilestones = MILESTONES.filter(
+  const reachedMilestones = POLICY.creditMilestones.filter(
     ({ requiredProtectedCount, requiredOnTimeRate }) =>
       protectedCount >= requiredProtectedCount && onTimeRate >= requiredOnTimeRate,
   );
@@ -61,6 +57,6 @@ export async function getCreditProfile(db: Database, userId: string): Promise<Cr
     onTimeCount,
     onTimeRate,
     eligibleFlags: reachedMilestones.map(({ service }) => service),
-    milestones: MILESTONES,
+    milestones: [...POLICY.creditMilestones],
   };
 }

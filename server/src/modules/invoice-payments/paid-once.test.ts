@@ -10,7 +10,7 @@ import { runDueWork } from '@/jobs/due-work';
 import { getBalanceCents } from '@/journal/balances';
 import { runOwnerTransaction, type OwnerTransaction } from '@/journal/owner-transaction';
 import { calculateAmountDueCents, getInvoiceRow } from '@/modules/invoices/invoice-rows';
-import { guaranteeDueWork } from '@/modules/protections/funding';
+import { guaranteeFundingWork } from '@/modules/protections/funding';
 import { getProtectionRow } from '@/modules/protections/protections';
 import { writeOffProtection } from '@/modules/protections/review';
 import { PROTECTION_OPTIONS, type ProtectionOption } from '@/modules/protections/tables';
@@ -83,7 +83,8 @@ async function createScenario(server: TestServer, totalCents: number, option: Pr
         if (outsidePayments[0]) await undoOutsidePayment(transaction, outsidePayments[0].id);
         outsidePayments.shift();
       }),
-    reachGuaranteeDay: () => addDays(61).then(() => runDueWork(dependencies, [guaranteeDueWork])),
+    reachGuaranteeDay: () =>
+      addDays(61).then(() => runDueWork(dependencies, [guaranteeFundingWork])),
     async writeOff() {
       await addDays(151);
       const { staffUserId } = await createStaffUser(server);

@@ -4,9 +4,8 @@ import type { Config } from '@/config';
 import { getOnlyRow, type Database } from '@/db/database';
 import { requireFound } from '@/http/problem';
 import type { OwnerTransaction } from '@/journal/owner-transaction';
+import { isLinkToken } from '@/link-tokens';
 import { invoices, type InvoiceRow } from './tables';
-
-const PAY_TOKEN_PATTERN = /^[\w-]{1,64}$/;
 
 export async function findInvoiceRow(
   db: Database,
@@ -31,7 +30,7 @@ export async function findInvoiceByPayToken(
   db: Database,
   token: string,
 ): Promise<InvoiceRow | undefined> {
-  if (!PAY_TOKEN_PATTERN.test(token)) return undefined;
+  if (!isLinkToken(token)) return undefined;
   const [invoice] = await db.select().from(invoices).where(eq(invoices.payToken, token));
   return invoice;
 }

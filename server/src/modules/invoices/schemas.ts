@@ -12,8 +12,9 @@ import {
   instantField,
 } from '@/http/fields';
 import { pageQuerySchema } from '@/http/pagination';
+import { INTERVALS } from '@/intervals';
 import { PROTECTION_OPTIONS, PROTECTION_STATES } from '@/modules/protections/tables';
-import { INVOICE_EVENT_KINDS, INVOICE_STATUSES, RECURRENCES, SERIES_INTERVALS } from './tables';
+import { INVOICE_EVENT_KINDS, INVOICE_STATUSES, RECURRENCES } from './tables';
 
 function createDecimalField(maximum: number, decimalCount: number): z.ZodNumber {
   return z
@@ -94,7 +95,7 @@ const invoiceProtectionSchema = z
 
 const invoiceSeriesSchema = z
   .object({
-    interval: z.enum(SERIES_INTERVALS),
+    interval: z.enum(INTERVALS),
     nextRunDate: z.iso.date().nullable().meta({ description: 'Null once the series is stopped.' }),
     templateInvoiceId: z.uuid(),
   })

@@ -1,4 +1,3 @@
-import { randomBytes } from 'node:crypto';
 import { eq, max } from 'drizzle-orm';
 import { isInvoiceOpen } from '@shared/invoice-rules';
 import { getNextSeriesDate } from '@/dates';
@@ -6,10 +5,12 @@ import { createId } from '@/db/columns';
 import { getOnlyRow } from '@/db/database';
 import type { Dependencies } from '@/dependencies';
 import { createConflict, createRefusal } from '@/http/problem';
-import { consumeRateLimit, type RateLimit } from '@/http/rate-limit';
+import { consumeRateLimit } from '@/http/rate-limit';
 import { runOwnerTransaction, type OwnerTransaction } from '@/journal/owner-transaction';
+import { createLinkToken } from '@/link-tokens';
 import { requirePayoutAccount } from '@/modules/accounts/accounts';
 import { getClientRow } from '@/modules/clients/clients';
+import { RATE_LIMITS } from '@/policy';
 import { enqueueDelivery, type DeliveryKind } from './delivery';
 import { buildInvoiceParties } from './drafts';
 import { getInvoiceRow } from './invoice-rows';
@@ -17,22 +18,6 @@ import { getInvoice } from './invoices';
 import type { Invoice } from './schemas';
 import { applyInvoiceChanges } from './status';
 import { invoices, invoiceSeries, type InvoiceRow, type InvoiceSeriesRow } from './tables';
-
-const PAY_TOKEN_BYTE_COUNT = 24;
-
-const SEND_LIMIT: RateLimit = {
-  name: 'send_invoice',
-  maximumCount: 100,
-  windowSeconds: 3_600,
-  userMessage: 'You can send 100 invoices an hour. Your draft is saved, so try again later.',
-};
-
-const RESEND_LIMIT: RateLimit = {
-  name: 'resend_invoice',
-  maximumCount: 100,
-  windowSeconds: 3_600,
-  userMessage: 'You can send 100 reminders and copies an hour. Try again later.',
-};
 
 /** The owner lock serializes sends, and a failed send rolls back, so the numbers have no gaps. */
 async function getNextSequenceNumber({ db, userId }: OwnerTransaction): Promise<number> {
@@ -84,7 +69,7 @@ export async function sendDraft(
     sequenceNumber,
     number,
     searchText: `${number.toLowerCase()} ${draft.searchText}`,
-    payToken: randomBytes(PAY_TOKEN_BYTE_COUNT).toString('base64url'),
+    payToken: createLinkToken(),
     issueDate: today,
     sentAt: now,
     recurring: series?.interval ?? draft.recurring,
@@ -99,7 +84,7 @@ export async function sendInvoice(
   dependencies: Dependencies,
   params: { userId: string; id: string },
 ): Promise<Invoice> {
-  await consumeRateLimit(dependencies, SEND_LIMIT, params.userId);
+  await consumeRateLimit(dependencies, RATE_LIMITS.invoiceSends, params.userId);
   return runOwnerTransaction(dependencies, params.userId, async (transaction) => {
     const invoice = await getInvoiceRow(transaction.db, params);
     if (invoice.status === 'draft') await sendDraft(transaction, invoice);
@@ -113,7 +98,7 @@ export async function resendInvoice(
   params: { userId: string; id: string },
   kind: Exclude<DeliveryKind, 'sent'>,
 ): Promise<Invoice> {
-  await consumeRateLimit(dependencies, RESEND_LIMIT, params.userId);
+  await consumeRateLimit(dependencies, RATE_LIMITS.invoiceResends, params.userId);
   return runOwnerTransaction(dependencies, params.userId, async (transaction) => {
     const invoice = await getInvoiceRow(transaction.db, params);
     if (!isInvoiceOpen(invoice)) {

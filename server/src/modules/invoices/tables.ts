@@ -15,13 +15,13 @@ import {
 import type { Country } from '@shared/countries';
 import type { Currency } from '@shared/currencies';
 import { centsColumn, dateColumn, idColumn, instantColumn } from '@/db/columns';
+import { INTERVALS } from '@/intervals';
 import { clients } from '@/modules/clients/tables';
 import { ownerColumn, type Address } from '@/modules/users/tables';
 
 export const INVOICE_STATUSES = ['draft', 'sent', 'paid', 'overdue', 'void'] as const;
 export const OPEN_INVOICE_STATUSES = ['sent', 'overdue'] as const;
-export const SERIES_INTERVALS = ['weekly', 'monthly'] as const;
-export const RECURRENCES = ['none', ...SERIES_INTERVALS] as const;
+export const RECURRENCES = ['none', ...INTERVALS] as const;
 export const INVOICE_EVENT_KINDS = [
   'sent',
   'resent',
@@ -175,7 +175,7 @@ export const invoiceSeries = pgTable(
     templateInvoiceId: uuid()
       .notNull()
       .references((): AnyPgColumn => invoices.id),
-    interval: text({ enum: SERIES_INTERVALS }).notNull(),
+    interval: text({ enum: INTERVALS }).notNull(),
     anchorDate: dateColumn().notNull(),
     /** Null once the series is stopped. */
     nextRunDate: dateColumn(),

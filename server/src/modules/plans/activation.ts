@@ -3,6 +3,7 @@ import { formatLongDate } from '@/dates';
 import type { Database } from '@/db/database';
 import { createConflict } from '@/http/problem';
 import type { OwnerTransaction } from '@/journal/owner-transaction';
+import { isLinkToken } from '@/link-tokens';
 import { requirePayoutAccount } from '@/modules/accounts/accounts';
 import { mailClient } from '@/modules/charges/receipts';
 import { requireSavedMethod } from '@/modules/charges/saved-methods';
@@ -64,10 +65,12 @@ export async function setPlanActive(
   return getPlan(db, { userId, id, now });
 }
 
+/** Accepts any text from a URL. */
 export async function findPlanByCancelToken(
   db: Database,
   cancelToken: string,
 ): Promise<PlanRow | undefined> {
+  if (!isLinkToken(cancelToken)) return undefined;
   const [plan] = await db.select().from(plans).where(eq(plans.cancelToken, cancelToken));
   return plan;
 }

@@ -1,9 +1,9 @@
-import { randomBytes } from 'node:crypto';
 import { and, eq } from 'drizzle-orm';
 import { getNextSeriesDate } from '@/dates';
 import { getOnlyRow } from '@/db/database';
 import { isLocalDateReached, type DueWork } from '@/jobs/due-work';
 import { runOwnerTransaction, type OwnerTransaction } from '@/journal/owner-transaction';
+import { createLinkToken } from '@/link-tokens';
 import { requirePayoutAccount } from '@/modules/accounts/accounts';
 import { createCharge } from '@/modules/charges/creation';
 import { findSavedMethod, requireSavedMethod } from '@/modules/charges/saved-methods';
@@ -13,8 +13,6 @@ import { buildCancelLink, notifyPlanOwner } from './messages';
 import { getPlan, getPlanRow } from './plans';
 import type { Plan, PlanInput } from './schemas';
 import { planRuns, plans, type PlanRow, type PlanRunRow } from './tables';
-
-const CANCEL_TOKEN_BYTES = 24;
 
 /** Charges the client's current saved method, or pauses the plan when they no longer have one. */
 export async function startRun(
@@ -73,7 +71,7 @@ export async function createPlan(transaction: OwnerTransaction, input: PlanInput
         nextRunAt: today,
         active: true,
         savedMethodId: savedMethod.id,
-        cancelToken: randomBytes(CANCEL_TOKEN_BYTES).toString('base64url'),
+        cancelToken: createLinkToken(),
         createdAt: now,
       })
       .returning(),
@@ -82,7 +80,7 @@ export async function createPlan(transaction: OwnerTransaction, input: PlanInput
   return getPlan(db, { userId, id: plan.id, now });
 }
 
-export const planBilling: DueWork = {
+export const planBillingWork: DueWork = {
   name: 'plan_billing',
   listDue: (db, { now, limit }) =>
     db

@@ -3,7 +3,7 @@ import { saveCard } from '@dev/scenarios/charges';
 import { createClient } from '@dev/scenarios/invoices';
 import { runDueWork } from '@/jobs/due-work';
 import { test, type TestServer } from '@test/test-server';
-import { planBilling } from './billing';
+import { planBillingWork } from './billing';
 
 const CLIENT_EMAIL = 'billing@alder.example';
 
@@ -120,7 +120,7 @@ test('charges a period once when four workers run it', async ({ server }) => {
   const { listRuns } = await createMonthlyPlan(server);
   await server.clock.moveTo(new Date('2027-02-11T15:00:00Z'));
 
-  await Promise.all([1, 2, 3, 4].map(() => runDueWork(server.dependencies, [planBilling])));
+  await Promise.all([1, 2, 3, 4].map(() => runDueWork(server.dependencies, [planBillingWork])));
 
   expect(await listRuns()).toEqual(['2027-01-11 succeeded', '2027-02-11 pending']);
 });

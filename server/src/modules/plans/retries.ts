@@ -102,7 +102,7 @@ export async function completeLastRun(
   });
 }
 
-export const planRunResolution: DueWork = {
+export const planRunResolutionWork: DueWork = {
   name: 'plan_run_resolution',
   listDue: (db, { limit }) =>
     db
@@ -115,7 +115,7 @@ export const planRunResolution: DueWork = {
     runOwnerTransaction(dependencies, userId, (transaction) => resolveRun(transaction, id)),
 };
 
-export const planRetries: DueWork = {
+export const planRetryWork: DueWork = {
   name: 'plan_retries',
   listDue: (db, { now, limit }) =>
     db

@@ -1,8 +1,10 @@
 import { idParamsSchema } from '@/http/fields';
 import { defineMoneyRoute } from '@/http/money-route';
 import { createPageSchema, pageQuerySchema } from '@/http/pagination';
+import { consumeRateLimit } from '@/http/rate-limit';
 import { defineRoute } from '@/http/route';
 import { runOwnerTransaction } from '@/journal/owner-transaction';
+import { RATE_LIMITS } from '@/policy';
 import { setPlanActive } from './activation';
 import { createPlan } from './billing';
 import { getPlan, listPlanRuns, listPlans } from './plans';
@@ -51,10 +53,13 @@ export const planRoutes = [
     params: idParamsSchema,
     body: planChangesSchema,
     response: planSchema,
-    handle: ({ dependencies, userId, params, body }) =>
-      runOwnerTransaction(dependencies, userId, (transaction) =>
-        setPlanActive(transaction, { id: params.id, active: body.active }),
-      ),
+    async handle({ dependencies, userId, params: { id }, body: { active } }) {
+      if (active)
+        await consumeRateLimit(dependencies, RATE_LIMITS.planReactivations, `${userId}:${id}`);
+      return runOwnerTransaction(dependencies, userId, (transaction) =>
+        setPlanActive(transaction, { id, active }),
+      );
+    },
   }),
   defineRoute({
     operationId: 'listPlanRuns',

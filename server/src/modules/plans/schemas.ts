@@ -2,8 +2,9 @@ import { z } from 'zod';
 import { LIMITS } from '@shared/limits';
 import { amountCentsField, createTextField, idField, instantField } from '@/http/fields';
 import { pageQuerySchema } from '@/http/pagination';
+import { INTERVALS } from '@/intervals';
 import { CHARGE_STATUSES } from '@/modules/charges/tables';
-import { PLAN_INTERVALS, PLAN_STOP_REASONS } from './tables';
+import { PLAN_STOP_REASONS } from './tables';
 
 export const planRunSchema = z
   .object({
@@ -27,7 +28,7 @@ export const planSchema = z
     clientName: z.string(),
     amountCents: z.int(),
     description: z.string().nullable(),
-    interval: z.enum(PLAN_INTERVALS),
+    interval: z.enum(INTERVALS),
     nextRunAt: z.iso.date().describe('For an inactive plan, the date that it would resume on.'),
     active: z.boolean(),
     stopReason: z.enum(PLAN_STOP_REASONS).nullable(),
@@ -46,7 +47,7 @@ export const planInputSchema = z
   .object({
     clientId: idField,
     amountCents: amountCentsField,
-    interval: z.enum(PLAN_INTERVALS),
+    interval: z.enum(INTERVALS),
     description: createTextField(LIMITS.memoLength).optional(),
   })
   .meta({ id: 'PlanInput' });

@@ -1,11 +1,11 @@
 import { isNotNull, sql } from 'drizzle-orm';
 import { boolean, index, pgTable, smallint, text, unique, uuid } from 'drizzle-orm/pg-core';
 import { centsColumn, dateColumn, idColumn, instantColumn } from '@/db/columns';
+import { INTERVALS } from '@/intervals';
 import { charges, savedMethods } from '@/modules/charges/tables';
 import { clients } from '@/modules/clients/tables';
 import { ownerColumn } from '@/modules/users/tables';
 
-export const PLAN_INTERVALS = ['weekly', 'monthly'] as const;
 export const PLAN_STOP_REASONS = [
   'deactivated',
   'declined',
@@ -23,7 +23,7 @@ export const plans = pgTable(
       .references(() => clients.id),
     amountCents: centsColumn().notNull(),
     description: text(),
-    interval: text({ enum: PLAN_INTERVALS }).notNull(),
+    interval: text({ enum: INTERVALS }).notNull(),
     /** The date of the first charge. Every later date is computed from it. */
     anchorDate: dateColumn().notNull(),
     /** The first period that has not been charged. It is not advanced while the plan is inactive. */

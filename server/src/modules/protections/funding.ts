@@ -82,7 +82,7 @@ export async function fundProtectionIfDue(
   });
 }
 
-export const guaranteeDueWork: DueWork = {
+export const guaranteeFundingWork: DueWork = {
   name: 'fund_guarantees',
   listDue: (db, { now, limit }) =>
     db

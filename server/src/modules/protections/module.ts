@@ -1,11 +1,11 @@
 import { sql } from 'drizzle-orm';
 import type { Module } from '@/modules/module';
-import { guaranteeDueWork } from './funding';
+import { guaranteeFundingWork } from './funding';
 import { protectionRoutes } from './routes';
 
 export const protectionsModule: Module = {
   routes: protectionRoutes,
-  dueWork: [guaranteeDueWork],
+  dueWork: [guaranteeFundingWork],
   invariants: [
     {
       name: 'receivables equal unrecovered funding',

@@ -12,17 +12,15 @@ import {
 } from 'drizzle-orm';
 import moment from 'moment';
 import type { Dependencies } from '@/dependencies';
+import { POLICY } from '@/policy';
 import { reportDiscrepancy } from '@/providers/discrepancies';
 import { discrepancies, providerOperations } from '@/providers/tables';
 import { matchedOperations } from './tables';
 
 const MONEY_OPERATION_KINDS = ['ach_transfer', 'bill_payment', 'charge', 'refund'];
-const MAXIMUM_PENDING_HOURS = 1;
-/** The slowest ACH transfer or bank debit, with a holiday weekend, settles within this. */
-const MAXIMUM_SETTLEMENT_DAYS = 10;
-const LOOKBACK_DAYS = 40;
 const MAXIMUM_REPORT_COUNT = 500;
 
+const { maximumPendingHours, maximumSettlementDays, lookbackDays } = POLICY.reconciliation;
 const { id, kind, status, createdAt, nextCheckAt } = providerOperations;
 
 async function reportOperations(
@@ -55,11 +53,11 @@ export function reportStuckOperations(dependencies: Dependencies): Promise<void>
   const now = dependencies.clock.now();
   const isUnconfirmed = and(
     eq(status, 'pending'),
-    lt(createdAt, moment(now).subtract(MAXIMUM_PENDING_HOURS, 'hours').toDate()),
+    lt(createdAt, moment(now).subtract(maximumPendingHours, 'hours').toDate()),
   );
   const isUnsettled = and(
     inArray(kind, MONEY_OPERATION_KINDS),
-    lt(createdAt, moment(now).subtract(MAXIMUM_SETTLEMENT_DAYS, 'days').toDate()),
+    lt(createdAt, moment(now).subtract(maximumSettlementDays, 'days').toDate()),
   );
   return reportOperations(dependencies, {
     kind: 'stuck_operation',
@@ -82,7 +80,7 @@ export function reportUnmatchedOperations(dependencies: Dependencies): Promise<v
     condition: and(
       inArray(kind, MONEY_OPERATION_KINDS),
       eq(status, 'succeeded'),
-      between(createdAt, getDaysAgo(LOOKBACK_DAYS), getDaysAgo(MAXIMUM_SETTLEMENT_DAYS)),
+      between(createdAt, getDaysAgo(lookbackDays), getDaysAgo(maximumSettlementDays)),
       notExists(matches),
     ),
   });

@@ -5,10 +5,9 @@ import type { Dependencies } from '@/dependencies';
 import { createProblem } from '@/http/problem';
 import { consumeSignInCode } from '@/modules/users/sign-in-codes';
 import { users } from '@/modules/users/tables';
+import { POLICY } from '@/policy';
 import { signText } from '@/signatures';
 import { staffSessions } from './tables';
-
-const SESSION_LIFETIME_HOURS = 12;
 
 export interface StaffUser {
   id: string;
@@ -48,7 +47,7 @@ export async function startStaffSession(
   await db.insert(staffSessions).values({
     tokenHash: signText(config.keys.hash, token),
     userId: user.id,
-    expiresAt: moment().add(SESSION_LIFETIME_HOURS, 'hours').toDate(),
+    expiresAt: moment().add(POLICY.signIn.staffSessionHours, 'hours').toDate(),
   });
   return token;
 }

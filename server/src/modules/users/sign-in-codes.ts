@@ -4,34 +4,13 @@ import moment from 'moment';
 import { runTransaction } from '@/db/database';
 import type { Dependencies } from '@/dependencies';
 import { createProblem, type Problem } from '@/http/problem';
-import { consumeRateLimit, type RateLimit } from '@/http/rate-limit';
+import { consumeRateLimit } from '@/http/rate-limit';
 import { enqueueMail } from '@/mail/mail-queue';
-import { POLICY } from '@/policy';
+import { POLICY, RATE_LIMITS } from '@/policy';
 import { signText } from '@/signatures';
 import { signInCodes } from './tables';
 
 const { codeLifetimeMinutes, codeAttemptCount } = POLICY.signIn;
-
-const NETWORK_CODE_LIMIT: RateLimit = {
-  name: 'codes_per_ip',
-  maximumCount: 300,
-  windowSeconds: 3_600,
-  userMessage: 'Too many codes were requested from this network. Try again in an hour.',
-};
-
-const BURST_CODE_LIMIT: RateLimit = {
-  name: 'codes_per_email',
-  maximumCount: 5,
-  windowSeconds: 900,
-  userMessage: 'You can ask for 5 codes every 15 minutes. Try again shortly.',
-};
-
-const DAILY_CODE_LIMIT: RateLimit = {
-  name: 'daily_codes_per_email',
-  maximumCount: 20,
-  windowSeconds: 86_400,
-  userMessage: 'You can ask for 20 codes a day. Try again tomorrow.',
-};
 
 /** Replaces any earlier code. Known and unknown addresses are treated alike. */
 export async function sendSignInCode(
@@ -39,9 +18,9 @@ export async function sendSignInCode(
   { email, ipAddress }: { email: string; ipAddress: string },
 ): Promise<void> {
   const { config } = dependencies;
-  await consumeRateLimit(dependencies, NETWORK_CODE_LIMIT, ipAddress);
-  await consumeRateLimit(dependencies, BURST_CODE_LIMIT, email);
-  await consumeRateLimit(dependencies, DAILY_CODE_LIMIT, email);
+  await consumeRateLimit(dependencies, RATE_LIMITS.codesPerNetwork, ipAddress);
+  await consumeRateLimit(dependencies, RATE_LIMITS.codesPerEmail, email);
+  await consumeRateLimit(dependencies, RATE_LIMITS.dailyCodesPerEmail, email);
 
   const code = String(randomInt(1_000_000)).padStart(6, '0');
   const values = {

@@ -15,18 +15,31 @@ import { sendStaffPage } from './layout';
 import { OwnerLink } from './owner-facts';
 import type { StaffSection } from './section';
 
-const KIND_TITLES = {
-  contradiction: 'Conflicting report',
-  invariant: 'Journal imbalance',
-  statement: 'Statement difference',
-  stuck_operation: 'Stuck operation',
+const KIND_DESCRIPTIONS = {
+  contradiction: {
+    title: 'Conflicting report',
+    advice: 'A partner reported an outcome that our records rule out. Ask them which is final.',
+  },
+  invariant: {
+    title: 'Journal imbalance',
+    advice: 'Our own books do not add up. Tell engineering now.',
+  },
+  statement: {
+    title: 'Statement difference',
+    advice: "A partner's statement and our books disagree. Check which one is right.",
+  },
+  stuck_operation: {
+    title: 'Stuck operation',
+    advice: 'A call to a partner has no final answer. Ask them whether it went through.',
+  },
 };
 
 function DiscrepancyCard({ discrepancy, owner }: OpenDiscrepancy): ReactElement {
+  const { title, advice } = KIND_DESCRIPTIONS[discrepancy.kind];
   const action = `/staff/reconciliation/${discrepancy.id}/resolve`;
   return (
     <QueueCard
-      title={KIND_TITLES[discrepancy.kind]}
+      title={title}
       subtitle={
         <>
           Found {formatLongInstant(discrepancy.createdAt, POLICY.bank.timeZone)}
@@ -39,7 +52,8 @@ function DiscrepancyCard({ discrepancy, owner }: OpenDiscrepancy): ReactElement 
         </>
       }
     >
-      <p>{discrepancy.detail}</p>
+      <p>{advice}</p>
+      <samp>{discrepancy.detail}</samp>
       <DecisionForm
         hint="Required. Say what you found and did."
         choices={[{ label: 'Mark resolved', action, requiresReason: true }]}
@@ -80,11 +94,9 @@ function createRouter(dependencies: Dependencies): Router {
     );
 }
 
-export const discrepancySections: StaffSection[] = [
-  {
-    path: '/reconciliation',
-    title: 'Reconciliation',
-    countWaiting: countOpenDiscrepancies,
-    createRouter,
-  },
-];
+export const discrepancySection: StaffSection = {
+  path: '/reconciliation',
+  title: 'Reconciliation',
+  countWaiting: countOpenDiscrepancies,
+  createRouter,
+};

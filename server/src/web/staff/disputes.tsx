@@ -69,22 +69,22 @@ function DisputeCard({ dispute, owner, now }: DisputeCardProps): ReactElement {
         </details>
       )}
       <DecisionForm
-        hint="Needed to reject. The owner reads it."
+        hint="Required to reject. The owner reads it."
         choices={[
-          { label: 'Approve and send', action: `${basePath}/approve` },
           {
             label: 'Reject and concede',
             action: `${basePath}/reject`,
             variant: 'destructive',
             requiresReason: true,
           },
+          { label: 'Approve and send', action: `${basePath}/approve` },
         ]}
       />
     </QueueCard>
   );
 }
 
-function createDisputeRouter(dependencies: Dependencies): Router {
+function createRouter(dependencies: Dependencies): Router {
   const { db, clock } = dependencies;
   return Router()
     .get('/', async (_request, response) => {
@@ -124,11 +124,9 @@ function createDisputeRouter(dependencies: Dependencies): Router {
     );
 }
 
-export const disputeSections: StaffSection[] = [
-  {
-    path: '/disputes',
-    title: 'Disputes',
-    countWaiting: countUnansweredDisputes,
-    createRouter: createDisputeRouter,
-  },
-];
+export const disputeSection: StaffSection = {
+  path: '/disputes',
+  title: 'Disputes',
+  countWaiting: countUnansweredDisputes,
+  createRouter,
+};

@@ -65,20 +65,20 @@ function FilingCard({ formation, owner }: WaitingFormation): ReactElement {
       <DecisionForm
         hint="Required to reject. The owner reads it."
         choices={[
-          { label: 'Approve and file', action: `/staff/filings/${submissionId}/approve` },
           {
             label: 'Reject',
             action: `/staff/filings/${submissionId}/reject`,
             variant: 'destructive',
             requiresReason: true,
           },
+          { label: 'Approve and file', action: `/staff/filings/${submissionId}/approve` },
         ]}
       />
     </QueueCard>
   );
 }
 
-function createFilingsRouter(dependencies: Dependencies): Router {
+function createRouter(dependencies: Dependencies): Router {
   return Router()
     .get('/', async (_request, response) => {
       const items = await listWaitingFormations(dependencies.db, QUEUE_ROW_COUNT);
@@ -109,11 +109,9 @@ function createFilingsRouter(dependencies: Dependencies): Router {
     );
 }
 
-export const filingSections: StaffSection[] = [
-  {
-    path: '/filings',
-    title: 'Filings',
-    countWaiting: countWaitingFormations,
-    createRouter: createFilingsRouter,
-  },
-];
+export const filingSection: StaffSection = {
+  path: '/filings',
+  title: 'Filings',
+  countWaiting: countWaitingFormations,
+  createRouter,
+};

@@ -56,12 +56,12 @@ function Sidebar({ items, email }: { items: NavigationItem[]; email: string }): 
 /** Sends a page inside the console's frame, with the outcome of the previous decision on top. */
 export async function sendStaffPage(response: Response, page: StaffPage): Promise<void> {
   const { dependencies, staffUser, csrfToken, sections } = getStaffContext(response);
-  const { db, clock, config } = dependencies;
+  const { db, config } = dependencies;
   const items = await Promise.all(
     sections.map(async (section) => ({
       href: `/staff${section.path}`,
       title: section.title,
-      waitingCount: (await section.countWaiting?.(db, clock.now())) ?? 0,
+      waitingCount: (await section.countWaiting?.(db)) ?? 0,
       isCurrent: response.req.baseUrl === `/staff${section.path}`,
     })),
   );

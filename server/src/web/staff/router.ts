@@ -6,10 +6,10 @@ import { auditLogSection } from './audit-log';
 import { setStaffContext } from './context';
 import { readCookie, SESSION_COOKIE } from './cookies';
 import { createCsrfCheck, createCsrfToken } from './csrf';
-import { discrepancySections } from './discrepancies';
-import { disputeSections } from './disputes';
+import { discrepancySection } from './discrepancies';
+import { disputeSection } from './disputes';
 import { createErrorPageHandler } from './error-page';
-import { filingSections } from './filings';
+import { filingSection } from './filings';
 import { fundedInvoiceSection } from './funded-invoices';
 import { ownerSection } from './owners';
 import { protectionSection } from './protections';
@@ -18,9 +18,9 @@ import { createSignInRouter } from './sign-in';
 const SECTIONS = [
   protectionSection,
   fundedInvoiceSection,
-  ...disputeSections,
-  ...filingSections,
-  ...discrepancySections,
+  disputeSection,
+  filingSection,
+  discrepancySection,
   ownerSection,
   auditLogSection,
 ];

@@ -8,6 +8,6 @@ export interface StaffSection {
   path: string;
   title: string;
   /** Number of items that wait for a decision, shown in the navigation. */
-  countWaiting?(db: Database, now: Date): Promise<number>;
+  countWaiting?(db: Database): Promise<number>;
   createRouter(dependencies: Dependencies): Router;
 }
