@@ -1,16 +1,17 @@
 import { useCallback, useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppState, Keyboard, Platform, View } from 'react-native';
+import { AppState, BackHandler, Keyboard, Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '@/components/ui/button';
 import { Text } from '@/components/ui/text';
+import { useAndroidBack } from '@/hooks/use-android-back';
 import { signOut } from '@/lib/api/client';
 import { useDeviceServices } from '@/lib/device/services';
 import { useLockStore } from '@/lib/stores/lock';
 import { BrandMark } from './brand-mark';
 
-/** Covers the app while it is locked. It prompts once by itself, and after that on request. */
-export function LockScreen(): ReactElement {
+/** Covers the app while it is locked. With `promptsOnce` it starts the first prompt by itself. */
+export function LockScreen({ promptsOnce = false }: { promptsOnce?: boolean }): ReactElement {
   const { t } = useTranslation();
   const { unlock } = useDeviceServices();
   const { bottom } = useSafeAreaInsets();
@@ -24,7 +25,14 @@ export function LockScreen(): ReactElement {
       useLockStore.setState({ isLocked: false });
   }, [unlock, t]);
 
+  // The back button would otherwise close the screens under this one.
+  useAndroidBack(() => {
+    BackHandler.exitApp();
+    return true;
+  });
+
   useEffect(() => {
+    if (!promptsOnce) return;
     // The prompt itself changes the app state, so prompting on every change would loop.
     function promptOnce(): void {
       if (hasPrompted.current || AppState.currentState === 'background') return;
@@ -38,7 +46,7 @@ export function LockScreen(): ReactElement {
       (status) => status === 'active' && promptOnce(),
     );
     return () => subscription.remove();
-  }, [requestUnlock]);
+  }, [promptsOnce, requestUnlock]);
 
   return (
     <View

@@ -8,29 +8,32 @@ import { ICON_FONT_SOURCE } from '@/components/ui/icon';
 import { ToastHost } from '@/components/ui/toast-host';
 import { FONT_SOURCES } from '@/constants/fonts';
 import { useDraftSync } from '@/hooks/invoice-editor/use-draft-sync';
+import { useActivityPolling } from '@/hooks/notifications/use-activity-polling';
 import { usePushNotifications } from '@/hooks/notifications/use-push-notifications';
 import { useAppLifecycle } from '@/hooks/use-app-lifecycle';
 import { useCurrentUser } from '@/hooks/use-current-user';
+import { useIsLocked } from '@/hooks/use-is-locked';
 import { useMoneyRequestRecovery } from '@/hooks/use-money-request-recovery';
-import { useLockStore } from '@/lib/stores/lock';
 import { useOnboardingStore } from '@/lib/stores/onboarding';
 import { useSessionStore } from '@/lib/stores/session';
 
 function GuardedStack(): ReactElement {
   const isSignedIn = useSessionStore(({ tokens }) => tokens !== null);
-  const isLocked = useLockStore((state) => state.isLocked) && isSignedIn;
+  const isLocked = useIsLocked();
   const hasUnseenResult = useOnboardingStore((state) => state.hasUnseenResult);
   const isApproved = useCurrentUser().data?.kycStatus === 'approved' && isSignedIn;
   const hasFullAccess = isApproved && !hasUnseenResult;
 
   useMoneyRequestRecovery(hasFullAccess && !isLocked);
   usePushNotifications(hasFullAccess && !isLocked);
+  useActivityPolling(hasFullAccess && !isLocked);
   useDraftSync(hasFullAccess && !isLocked);
 
   // The stack stays mounted under the lock screen, so that an open form keeps its input.
+  // Without `collapsable`, toggling `aria-hidden` would move the native stack to another parent.
   return (
     <>
-      <View className="flex-1" aria-hidden={isLocked}>
+      <View className="flex-1" aria-hidden={isLocked} collapsable={false}>
         <Stack screenOptions={{ headerShown: false }}>
           <Stack.Protected guard={hasFullAccess}>
             <Stack.Screen name="(tabs)" />
@@ -47,7 +50,7 @@ function GuardedStack(): ReactElement {
           </Stack.Protected>
         </Stack>
       </View>
-      {isLocked ? <LockScreen /> : <ToastHost />}
+      {isLocked ? <LockScreen promptsOnce /> : <ToastHost />}
     </>
   );
 }

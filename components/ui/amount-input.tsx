@@ -1,6 +1,8 @@
 import type { ReactElement, Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
+import { useAnnouncement } from '@/hooks/use-announcement';
 import { useColors } from '@/hooks/use-colors';
+import { useInputColors } from '@/hooks/use-input-colors';
 import { mergeClasses } from '@/lib/class-names';
 import { Text } from './text';
 
@@ -13,6 +15,8 @@ export interface AmountInputProps extends TextInputProps {
   ref?: Ref<TextInput>;
 }
 
+// Android's font padding would make the line taller than the input, which then scrolls.
+const CENTERED_TEXT = { textAlign: 'center', includeFontPadding: false } as const;
 const LONG_TEXT_LENGTH = 8;
 const MAXIMUM_TEXT_LENGTH = 20;
 
@@ -27,6 +31,8 @@ export function AmountInput({
   ...input
 }: AmountInputProps): ReactElement {
   const colors = useColors();
+  const inputColors = useInputColors();
+  useAnnouncement(error);
   return (
     <View className="items-center gap-1 py-3">
       <TextInput
@@ -35,13 +41,13 @@ export function AmountInput({
         onChangeText={(text) => onChangeText?.(text.replaceAll(prefix, ''))}
         placeholder={`${prefix}0.00`}
         placeholderTextColor={colors.outline}
-        selectionColor={colors.primary}
+        {...inputColors}
         keyboardType="decimal-pad"
         maxLength={MAXIMUM_TEXT_LENGTH}
         maxFontSizeMultiplier={1}
-        style={{ textAlign: 'center' }}
+        style={CENTERED_TEXT}
         className={mergeClasses(
-          'h-[72px] w-full font-inter-extrabold text-foreground outline-none',
+          'h-[72px] w-full p-0 font-inter-extrabold text-foreground outline-none',
           value.length > LONG_TEXT_LENGTH ? 'text-[34px]' : 'text-[52px]',
         )}
         {...input}

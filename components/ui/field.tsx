@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, Pressable, View } from 'react-native';
+import { useAnnouncement } from '@/hooks/use-announcement';
 import { mergeClasses } from '@/lib/class-names';
 import { Icon, type IconName } from './icon';
 import { Text } from './text';
@@ -37,6 +38,7 @@ export function Field({
   children,
 }: FieldProps & { children: ReactNode }): ReactElement {
   const { t } = useTranslation();
+  useAnnouncement(error);
   return (
     <View className={mergeClasses('gap-1.5', className)}>
       <View className="flex-row items-baseline gap-2">
@@ -68,13 +70,18 @@ interface PressableFieldProps extends FieldProps {
   text: string | undefined;
   icon?: IconName;
   onPress(): void;
+  /** Replaces `onPress` for a screen reader's double tap. */
+  onActivate?(): void;
 }
+
+const ACTIVATE_ACTIONS = [{ name: 'activate' }];
 
 /** Looks like a text field, and opens a picker. */
 export function PressableField({
   text,
   icon = 'expand-more',
   onPress,
+  onActivate,
   ...field
 }: PressableFieldProps): ReactElement {
   const { t } = useTranslation();
@@ -91,6 +98,8 @@ export function PressableField({
         role="button"
         aria-label={`${field.label}, ${shownText}`}
         onPress={openPicker}
+        accessibilityActions={onActivate && ACTIVATE_ACTIONS}
+        onAccessibilityAction={onActivate}
         className={mergeClasses(getControlClasses(field), 'gap-2 pl-3.5 pr-3 active:opacity-70')}
       >
         <Text

@@ -81,7 +81,8 @@ export function SwitchRow({ value, onValueChange, ...row }: SwitchRowProps): Rea
       subtitleLineCount={4}
       trailing={
         <Switch
-          aria-label={row.title}
+          // Switch does not map `aria-label` to its native label.
+          accessibilityLabel={row.title}
           value={value}
           disabled={row.isDisabled}
           onValueChange={onValueChange}

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 import { TINT_CLASSES, type Tone } from '@/constants/tones';
+import { useAnnouncement } from '@/hooks/use-announcement';
 import { getErrorMessage } from '@/lib/api/errors';
 import { mergeClasses } from '@/lib/class-names';
 import { Icon, type IconName } from './icon';
@@ -29,6 +30,7 @@ export function Notice({
   body,
   action,
 }: NoticeProps): ReactElement {
+  useAnnouncement(tone === 'error' ? (body ?? title) : undefined);
   return (
     <View
       role={tone === 'error' ? 'alert' : undefined}

@@ -1,5 +1,5 @@
 import { Picker } from '@react-native-picker/picker';
-import { useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, View } from 'react-native';
 import { useColors } from '@/hooks/use-colors';
@@ -14,7 +14,7 @@ export interface PickerFieldProps<Value extends string> extends FieldProps {
   onChange(value: Value): void;
 }
 
-const INVISIBLE_OVERLAY = { width: '100%', height: 48, opacity: 0 } as const;
+const INVISIBLE_OVERLAY = { width: '100%', height: '100%', opacity: 0 } as const;
 
 /** The platform's own picker: a wheel in a sheet on iOS, and the system dialog on Android. */
 export function PickerField<Value extends string>({
@@ -28,10 +28,12 @@ export function PickerField<Value extends string>({
   const colors = useColors();
   const [isOpen, setIsOpen] = useState(false);
   const isWheel = Platform.OS === 'ios';
+  const pickerRef = useRef<Picker<Value | ''>>(null);
 
   const picker = (
     <Picker
-      aria-label={field.label}
+      ref={pickerRef}
+      accessibilityLabel={field.label}
       prompt={field.label}
       selectedValue={value}
       onValueChange={(selectedValue) => selectedValue !== '' && onChange(selectedValue)}
@@ -50,10 +52,12 @@ export function PickerField<Value extends string>({
       <PressableField
         {...field}
         text={options.find((option) => option.value === value)?.label}
-        onPress={() => setIsOpen(true)}
+        onPress={() => setIsOpen(isWheel)}
+        // TalkBack skips the invisible overlay, which takes every tap.
+        onActivate={isWheel ? undefined : () => pickerRef.current?.focus()}
       />
-      {!isWheel && <View className="absolute left-0 right-0 top-6">{picker}</View>}
-      <Sheet isOpen={isWheel && isOpen} title={field.label} onClose={() => setIsOpen(false)}>
+      {!isWheel && <View className="absolute inset-0">{picker}</View>}
+      <Sheet isOpen={isOpen} title={field.label} onClose={() => setIsOpen(false)}>
         {picker}
         <Button label={t('common.done')} onPress={() => setIsOpen(false)} />
       </Sheet>

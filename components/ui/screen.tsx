@@ -1,5 +1,5 @@
-import { useSegments } from 'expo-router';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { BottomTabBarHeightContext } from 'expo-router/js-tabs';
+import { useContext, useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -11,9 +11,7 @@ const FILL_CONTAINER = { flexGrow: 1 };
 /** The home indicator's height, or zero inside the tabs, whose bar already covers it. */
 export function useBottomInset(): number {
   const { bottom } = useSafeAreaInsets();
-  const segments: string[] = useSegments();
-  // Read once: the segments follow the focused route, and this screen's position does not change.
-  const [isInTabs] = useState(segments[0] === '(tabs)');
+  const isInTabs = useContext(BottomTabBarHeightContext) !== undefined;
   return isInTabs ? 0 : bottom;
 }
 

@@ -26,6 +26,7 @@ export function ServerImage({
   return (
     <Image
       source={source}
+      accessible
       accessibilityLabel={label}
       cachePolicy="memory"
       contentFit={contentFit}

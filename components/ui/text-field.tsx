@@ -1,6 +1,7 @@
 import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 import { useColors } from '@/hooks/use-colors';
+import { useInputColors } from '@/hooks/use-input-colors';
 import { mergeClasses } from '@/lib/class-names';
 import { Field, getControlClasses, type FieldProps } from './field';
 import { Text } from './text';
@@ -29,6 +30,7 @@ export function TextField({
   ...input
 }: TextFieldProps): ReactElement {
   const colors = useColors();
+  const inputColors = useInputColors();
   const [isFocused, setIsFocused] = useState(false);
   return (
     <Field {...{ label, hint, error, isOptional, className }}>
@@ -41,7 +43,7 @@ export function TextField({
         <TextInput
           aria-label={label}
           placeholderTextColor={colors.muted}
-          selectionColor={colors.primary}
+          {...inputColors}
           maxFontSizeMultiplier={2}
           textAlignVertical={input.multiline ? 'top' : 'center'}
           className={mergeClasses(

@@ -3,6 +3,7 @@ import { AccessibilityInfo, Animated, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useSlideIn } from '@/hooks/use-slide-in';
 import { useDeviceServices } from '@/lib/device/services';
+import { useSheetStore } from '@/lib/stores/sheets';
 import { useToastStore } from '@/lib/stores/toast';
 import { Icon } from './icon';
 import { Text } from './text';
@@ -38,7 +39,14 @@ function ToastCard({
   );
 }
 
-export function ToastHost(): ReactElement | null {
+/** Draws the current toast in the top layer: the sheet `sheetId`, or without it the root view. */
+export function ToastLayer({ sheetId }: { sheetId?: string }): ReactElement | null {
+  const toast = useToastStore((state) => state.toast);
+  const isTopLayer = useSheetStore(({ sheetIds }) => sheetIds.at(-1) === sheetId);
+  return toast && isTopLayer ? <ToastCard key={toast.message} {...toast} /> : null;
+}
+
+export function ToastHost(): ReactElement {
   const { haptics } = useDeviceServices();
   const toast = useToastStore((state) => state.toast);
 
@@ -53,5 +61,5 @@ export function ToastHost(): ReactElement | null {
     return () => clearTimeout(timer);
   }, [toast, haptics]);
 
-  return toast && <ToastCard key={toast.message} {...toast} />;
+  return <ToastLayer />;
 }

@@ -1,7 +1,7 @@
 import type { AppStateStatus } from 'react-native';
 import { create } from 'zustand';
 
-export const useLockStore = create(() => ({ isLocked: true }));
+export const useLockStore = create(() => ({ isLocked: true, isAppActive: true }));
 
 // Android resolves some calls just before their screen moves the app to the background.
 const FLOW_START_GRACE_MS = 1_500;
@@ -22,6 +22,7 @@ export async function runExternalFlow<Result>(openFlow: () => Promise<Result>): 
 
 /** `inactive` does not lock: iOS reports it during the Face ID prompt and in Control Center. */
 export function updateLockForAppState(status: AppStateStatus): void {
+  useLockStore.setState({ isAppActive: status === 'active' });
   if (status === 'background') {
     if (externalFlowCount > 0) leftForFlowAtMs = Date.now();
     else useLockStore.setState({ isLocked: true });

@@ -68,6 +68,19 @@ test('reports the tap that launched the app once, when its event also arrives', 
   expect(listener.mock.calls).toEqual([[{ id: '1' }]]);
 });
 
+test("reads an APNs push's data from the top level of its payload", () => {
+  const trigger = { type: 'push', payload: { targetType: 'invoice' } };
+  Notifications.getLastNotificationResponse.mockReturnValue({
+    notification: { request: { identifier: 'push-2', content: { data: null }, trigger } },
+  });
+  Notifications.addNotificationResponseReceivedListener.mockReset();
+  const listener = jest.fn();
+
+  expoNotifications.subscribeToTaps(listener);
+
+  expect(listener).toHaveBeenCalledWith({ targetType: 'invoice' });
+});
+
 test('passes page margins to expo-print as an option', async () => {
   Print.printAsync.mockResolvedValue();
 

@@ -22,18 +22,30 @@ async function encodeImage(
   const context = ImageManipulator.manipulate(image.uri);
   if ((image.width ?? 0) > maximumWidth) context.resize({ width: maximumWidth });
   const format = image.mimeType === 'image/png' ? SaveFormat.PNG : SaveFormat.JPEG;
-  const { uri } = await (await context.renderAsync()).saveAsync({ format, compress: JPEG_QUALITY });
+  const bitmap = await context.renderAsync();
+  const { uri } = await bitmap.saveAsync({ format, compress: JPEG_QUALITY });
+  context.release();
+  bitmap.release();
   const baseName = image.name?.replace(/\.\w+$/, '') ?? 'Photo';
   return describeFile(uri, `${baseName}.${format}`, `image/${format}`);
+}
+
+/** A decoded 48-megapixel photo takes 190 MB, so converting several at once can end the app. */
+async function convertInSequence<Asset>(
+  assets: Asset[] | null,
+  convertAsset: (asset: Asset) => PickedFile | Promise<PickedFile>,
+): Promise<PickedFile[]> {
+  const files: PickedFile[] = [];
+  for (const asset of assets ?? []) files.push(await convertAsset(asset));
+  return files;
 }
 
 function encodePickedImages(
   result: ImagePicker.ImagePickerResult,
   maximumWidth?: number,
 ): Promise<PickedFile[]> {
-  const images = result.assets ?? [];
-  return Promise.all(
-    images.map((image) => encodeImage({ ...image, name: image.fileName }, maximumWidth)),
+  return convertInSequence(result.assets, (image) =>
+    encodeImage({ ...image, name: image.fileName }, maximumWidth),
   );
 }
 
@@ -53,12 +65,10 @@ export const expoFiles: DeviceServices['files'] = {
     const { assets } = await runExternalFlow(() =>
       DocumentPicker.getDocumentAsync({ type: ['image/*', 'application/pdf'], multiple: true }),
     );
-    return Promise.all(
-      (assets ?? []).map(({ uri, name, mimeType = 'application/octet-stream' }) =>
-        /^image\/hei[cf]$/.test(mimeType)
-          ? encodeImage({ uri, name })
-          : describeFile(uri, name, mimeType),
-      ),
+    return convertInSequence(assets, ({ uri, name, mimeType = 'application/octet-stream' }) =>
+      /^image\/hei[cf]$/.test(mimeType)
+        ? encodeImage({ uri, name })
+        : describeFile(uri, name, mimeType),
     );
   },
 };

@@ -20,20 +20,34 @@ function convertPermission(
   return response.canAskAgain ? 'undetermined' : 'denied';
 }
 
+async function createAndroidChannel(): Promise<void> {
+  if (Platform.OS !== 'android') return;
+  await Notifications.setNotificationChannelAsync('default', {
+    name: i18n.t('common.notificationChannel'),
+    importance: Notifications.AndroidImportance.HIGH,
+  });
+}
+
+/** On iOS, `content.data` holds only what a push nests under `body`. The rest is in the trigger. */
+function readPushData({
+  content,
+  trigger,
+}: Notifications.NotificationRequest): Record<string, unknown> {
+  const payload = trigger && 'payload' in trigger ? trigger.payload : undefined;
+  return { ...payload, ...content.data };
+}
+
 export const expoNotifications: DeviceServices['notifications'] = {
   getPermission: async () => convertPermission(await Notifications.getPermissionsAsync()),
   async requestPermission() {
     // Android 13 shows its prompt only once a channel exists.
-    if (Platform.OS === 'android') {
-      await Notifications.setNotificationChannelAsync('default', {
-        name: i18n.t('common.notificationChannel'),
-        importance: Notifications.AndroidImportance.HIGH,
-      });
-    }
+    await createAndroidChannel();
     const { granted } = await runExternalFlow(() => Notifications.requestPermissionsAsync());
     return granted ? 'granted' : 'denied';
   },
   async getPushToken() {
+    // Before Android 13 the permission is granted without `requestPermission`.
+    await createAndroidChannel();
     const { data } = await Notifications.getDevicePushTokenAsync();
     return { token: String(data), platform: Platform.OS === 'ios' ? 'ios' : 'android' };
   },
@@ -45,7 +59,7 @@ export const expoNotifications: DeviceServices['notifications'] = {
       if (!request || request.identifier === reportedIdentifier) return;
       reportedIdentifier = request.identifier;
       Notifications.clearLastNotificationResponse();
-      listener(request.content.data ?? {});
+      listener(readPushData(request));
     }
 
     reportTap(Notifications.getLastNotificationResponse());
