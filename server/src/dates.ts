@@ -8,7 +8,8 @@ export function getLocalDate(instant: Date, timeZone: string): string {
 }
 
 export function addDays(date: string, dayCount: number): string {
-  return moment.utc(date).add(dayCount, 'days').format(DATE_FORMAT);
+  // Parsing with `Date` takes a fraction of moment's time, and a transfer calls this several times.
+  return moment.utc(new Date(date)).add(dayCount, 'days').format(DATE_FORMAT);
 }
 
 export function countDaysBetween(startDate: string, endDate: string): number {

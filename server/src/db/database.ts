@@ -8,6 +8,16 @@ export type PooledDatabase = Database & { $client: pg.Pool };
 
 const CONNECTION_TIMEOUT_MS = 10_000;
 
+/** Sends the statements of one tick in one socket write, which costs more than the rest of a query. */
+class BatchingClient extends pg.Client {
+  override query(...args: unknown[]): never {
+    const { stream } = this.connection;
+    stream.cork();
+    process.nextTick(() => stream.uncork());
+    return Reflect.apply(super.query, this, args) as never;
+  }
+}
+
 export function createDatabase(databaseUrl: string, logger: Logger, poolSize = 16): PooledDatabase {
   const pool = new pg.Pool({
     connectionString: databaseUrl,
@@ -15,6 +25,7 @@ export function createDatabase(databaseUrl: string, logger: Logger, poolSize = 1
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     // Statements passed to one Promise.all share a round trip and still run in order.
     pipeline: true,
+    Client: BatchingClient,
   });
   const logConnectionError = (error: Error) =>
     logger.warn({ err: error }, 'database connection lost');
@@ -48,14 +59,27 @@ const getConnectionDatabase = memoizeWeakly<pg.PoolClient, Database>((client) =>
 );
 
 /** Runs `work` in a transaction. Changes to an owner's money use `runOwnerTransaction` instead. */
-export async function runTransaction<Result>(
+export function runTransaction<Result>(
   pooledDb: PooledDatabase,
   work: (db: Database) => Promise<Result>,
 ): Promise<Result> {
+  return runTransactionWithRead(pooledDb, () => Promise.resolve(), work);
+}
+
+/**
+ * Runs `read` in the round trip of BEGIN, and passes its result to `work`. `read` must write
+ * nothing and await nothing between its statements: they are sent before BEGIN has succeeded.
+ */
+export async function runTransactionWithRead<ReadResult, Result>(
+  pooledDb: PooledDatabase,
+  read: (db: Database) => Promise<ReadResult>,
+  work: (db: Database, readResult: ReadResult) => Promise<Result>,
+): Promise<Result> {
   const client = await pooledDb.$client.connect();
+  const db = getConnectionDatabase(client);
   try {
-    await client.query('begin');
-    const result = await work(getConnectionDatabase(client));
+    const [, readResult] = await Promise.all([client.query('begin'), read(db)]);
+    const result = await work(db, readResult);
     // PostgreSQL answers COMMIT with ROLLBACK when `work` caught a failed statement.
     const { command } = await client.query('commit');
     if (command !== 'COMMIT') throw new Error('transaction was aborted by an earlier statement');

@@ -1,9 +1,9 @@
 import { createHash } from 'node:crypto';
 import { and, eq, sql } from 'drizzle-orm';
-import { defineStatement } from '@/db/database';
+import { defineStatement, type Database } from '@/db/database';
 import type { Dependencies } from '@/dependencies';
 import { createRefusal, Problem, type ProblemBody } from '@/http/problem';
-import { runOwnerTransaction, type OwnerTransaction } from './owner-transaction';
+import { runOwnerTransactionWithRead, type OwnerTransaction } from './owner-transaction';
 import { idempotencyKeys } from './tables';
 
 /** A replayed record has passed through JSON, so only its `id` has a known type. */
@@ -52,24 +52,29 @@ export function runIdempotently(
   request: { userId: string; key: string; requestHash: string },
   work: (transaction: OwnerTransaction) => Promise<StoredRecord | Problem>,
 ): Promise<StoredRecord | Problem> {
-  return runOwnerTransaction(dependencies, request.userId, async (transaction) => {
-    const [stored] = await selectKey(transaction.db).execute(request);
-    if (stored && stored.requestHash !== request.requestHash) {
-      throw createRefusal({
-        code: 'idempotency_key_reused',
-        detail: `Idempotency-Key ${request.key} was used with a different request`,
-        userMessage: 'This request changed after it was first sent. Please start again.',
-      });
-    }
-    if (stored) {
-      const outcome = stored.outcome as StoredOutcome;
-      return 'problem' in outcome ? new Problem(outcome.problem) : outcome.record;
-    }
+  const readKey = (db: Database) => selectKey(db).execute(request);
+  return runOwnerTransactionWithRead(
+    dependencies,
+    request.userId,
+    readKey,
+    async (transaction, [stored]) => {
+      if (stored && stored.requestHash !== request.requestHash) {
+        throw createRefusal({
+          code: 'idempotency_key_reused',
+          detail: `Idempotency-Key ${request.key} was used with a different request`,
+          userMessage: 'This request changed after it was first sent. Please start again.',
+        });
+      }
+      if (stored) {
+        const outcome = stored.outcome as StoredOutcome;
+        return 'problem' in outcome ? new Problem(outcome.problem) : outcome.record;
+      }
 
-    const result = await work(transaction);
-    const outcome: StoredOutcome =
-      result instanceof Problem ? { problem: result.body } : { record: result };
-    await insertKey(transaction.db).execute({ ...request, outcome, now: transaction.now });
-    return result;
-  });
+      const result = await work(transaction);
+      const outcome: StoredOutcome =
+        result instanceof Problem ? { problem: result.body } : { record: result };
+      await insertKey(transaction.db).execute({ ...request, outcome, now: transaction.now });
+      return result;
+    },
+  );
 }

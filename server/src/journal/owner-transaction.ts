@@ -1,7 +1,7 @@
 import { eq, sql } from 'drizzle-orm';
 import type { Config } from '@/config';
 import { getLocalDate } from '@/dates';
-import { defineStatement, getOnlyRow, runTransaction, type Database } from '@/db/database';
+import { defineStatement, getOnlyRow, runTransactionWithRead, type Database } from '@/db/database';
 import type { Dependencies } from '@/dependencies';
 import { users, type UserRow } from '@/modules/users/tables';
 
@@ -20,6 +20,8 @@ export interface OwnerTransaction {
   readonly today: string;
 }
 
+type TransactionDependencies = Pick<Dependencies, 'db' | 'clock' | 'config'>;
+
 const lockOwner = defineStatement((db) =>
   db
     .select()
@@ -34,14 +36,31 @@ const lockOwner = defineStatement((db) =>
  * only: anything read before the lock may be stale. `work` must not call a provider or use the pool.
  */
 export function runOwnerTransaction<Result>(
-  { db: pooledDb, clock, config }: Pick<Dependencies, 'db' | 'clock' | 'config'>,
+  dependencies: TransactionDependencies,
   userId: string,
   work: (transaction: OwnerTransaction) => Promise<Result>,
 ): Promise<Result> {
-  return runTransaction(pooledDb, async (db) => {
-    const owner = getOnlyRow(await lockOwner(db).execute({ userId }));
-    const now = clock.now();
-    const today = getLocalDate(now, owner.timeZone);
-    return work({ [OWNER_LOCK]: true, db, config, userId, owner, now, today });
-  });
+  return runOwnerTransactionWithRead(dependencies, userId, () => Promise.resolve(), work);
+}
+
+/**
+ * Sends the one statement of `read` in the lock's round trip. PostgreSQL starts it after the lock is
+ * granted, so it sees what the previous holder committed.
+ */
+export function runOwnerTransactionWithRead<ReadResult, Result>(
+  { db: pooledDb, clock, config }: TransactionDependencies,
+  userId: string,
+  read: (db: Database) => Promise<ReadResult>,
+  work: (transaction: OwnerTransaction, readResult: ReadResult) => Promise<Result>,
+): Promise<Result> {
+  return runTransactionWithRead(
+    pooledDb,
+    (db) => Promise.all([lockOwner(db).execute({ userId }), read(db)]),
+    (db, [ownerRows, readResult]) => {
+      const owner = getOnlyRow(ownerRows);
+      const now = clock.now();
+      const today = getLocalDate(now, owner.timeZone);
+      return work({ [OWNER_LOCK]: true, db, config, userId, owner, now, today }, readResult);
+    },
+  );
 }
