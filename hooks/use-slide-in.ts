@@ -8,14 +8,18 @@ const USES_NATIVE_DRIVER = Platform.select({ native: true, default: false });
 export function useSlideIn(distance: number): Animated.WithAnimatedObject<ViewStyle> {
   const [progress] = useState(() => new Animated.Value(0));
   useEffect(() => {
-    void AccessibilityInfo.isReduceMotionEnabled().then((isMotionReduced) =>
+    let isMounted = true;
+    void AccessibilityInfo.isReduceMotionEnabled().then((isMotionReduced) => {
+      // The native driver throws when it attaches to a view that is gone.
+      if (!isMounted) return;
       Animated.timing(progress, {
         toValue: 1,
         duration: isMotionReduced ? 0 : DURATION_MS,
         easing: Easing.out(Easing.cubic),
         useNativeDriver: USES_NATIVE_DRIVER,
-      }).start(),
-    );
+      }).start();
+    });
+    return () => void (isMounted = false);
   }, [progress]);
   return {
     opacity: progress,

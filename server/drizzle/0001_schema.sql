@@ -205,6 +205,7 @@ CREATE TABLE "clients" (
 	"country" text NOT NULL,
 	"address" text,
 	"vault_customer_ref" text,
+	"search_text" text NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	"removed_at" timestamp (3) with time zone
 );
@@ -678,7 +679,7 @@ CREATE UNIQUE INDEX "transactions_account_id_external_id_index" ON "transactions
 CREATE INDEX "transactions_search_index" ON "transactions" USING gin ("account_id","search_text" gin_trgm_ops);--> statement-breakpoint
 CREATE INDEX "bill_payments_user_id_send_on_id_index" ON "bill_payments" USING btree ("user_id","send_on","id");--> statement-breakpoint
 CREATE INDEX "bill_payments_payee_id_send_on_id_index" ON "bill_payments" USING btree ("payee_id","send_on","id");--> statement-breakpoint
-CREATE INDEX "bill_payments_due_index" ON "bill_payments" USING btree ("send_on") WHERE "bill_payments"."status" = 'scheduled';--> statement-breakpoint
+CREATE INDEX "bill_payments_due_index" ON "bill_payments" USING btree ("send_on","id") WHERE "bill_payments"."status" = 'scheduled';--> statement-breakpoint
 CREATE INDEX "bill_payments_upcoming_index" ON "bill_payments" USING btree ("user_id","send_on","id") WHERE "bill_payments"."status" = 'scheduled';--> statement-breakpoint
 CREATE INDEX "billers_similarity_index" ON "billers" USING gist ("search_name" gist_trgm_ops);--> statement-breakpoint
 CREATE INDEX "payees_user_id_index" ON "payees" USING btree ("user_id");--> statement-breakpoint
@@ -694,6 +695,7 @@ CREATE INDEX "refunds_charge_id_index" ON "refunds" USING btree ("charge_id");--
 CREATE INDEX "saved_methods_client_id_index" ON "saved_methods" USING btree ("client_id");--> statement-breakpoint
 CREATE INDEX "saved_methods_user_id_index" ON "saved_methods" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "clients_name_index" ON "clients" USING btree ("user_id",lower("name"),"id");--> statement-breakpoint
+CREATE INDEX "clients_search_index" ON "clients" USING gin ("user_id","search_text" gin_trgm_ops);--> statement-breakpoint
 CREATE INDEX "disputes_user_id_created_at_id_index" ON "disputes" USING btree ("user_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "disputes_charge_id_index" ON "disputes" USING btree ("charge_id");--> statement-breakpoint
 CREATE INDEX "disputes_next_action_at_index" ON "disputes" USING btree ("next_action_at") WHERE "disputes"."next_action_at" is not null;--> statement-breakpoint
@@ -704,7 +706,7 @@ CREATE INDEX "formations_review_queue_index" ON "formations" USING btree ("submi
 CREATE INDEX "goal_movements_goal_id_created_at_id_index" ON "goal_movements" USING btree ("goal_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "goal_movements_user_id_income_entry_key_index" ON "goal_movements" USING btree ("user_id","income_entry_key");--> statement-breakpoint
 CREATE INDEX "goals_user_id_index" ON "goals" USING btree ("user_id");--> statement-breakpoint
-CREATE INDEX "goals_next_sweep_on_index" ON "goals" USING btree ("next_sweep_on") WHERE "goals"."next_sweep_on" is not null;--> statement-breakpoint
+CREATE INDEX "goals_next_sweep_on_id_index" ON "goals" USING btree ("next_sweep_on","id") WHERE "goals"."next_sweep_on" is not null;--> statement-breakpoint
 CREATE INDEX "invoice_payments_invoice_id_created_at_id_index" ON "invoice_payments" USING btree ("invoice_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "invoice_payments_user_id_method_index" ON "invoice_payments" USING btree ("user_id","method");--> statement-breakpoint
 CREATE INDEX "invoice_events_invoice_id_occurred_at_id_index" ON "invoice_events" USING btree ("invoice_id","occurred_at","id");--> statement-breakpoint
@@ -735,7 +737,7 @@ CREATE UNIQUE INDEX "protections_one_per_invoice" ON "protections" USING btree (
 CREATE INDEX "staff_decisions_created_at_id_index" ON "staff_decisions" USING btree ("created_at","id");--> statement-breakpoint
 CREATE INDEX "staff_decisions_user_id_created_at_id_index" ON "staff_decisions" USING btree ("user_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "transfers_user_id_created_at_id_index" ON "transfers" USING btree ("user_id","created_at","id");--> statement-breakpoint
-CREATE INDEX "transfers_due_index" ON "transfers" USING btree ("scheduled_for") WHERE "transfers"."status" = 'scheduled';--> statement-breakpoint
+CREATE INDEX "transfers_due_index" ON "transfers" USING btree ("scheduled_for","id") WHERE "transfers"."status" = 'scheduled';--> statement-breakpoint
 CREATE INDEX "transfers_open_index" ON "transfers" USING btree ("user_id","status","scheduled_for","id") WHERE "transfers"."status" in ('scheduled', 'processing');--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "discrepancies_created_at_id_index" ON "discrepancies" USING btree ("created_at","id") WHERE "discrepancies"."resolved_at" is null;--> statement-breakpoint
