@@ -3,6 +3,7 @@ import { expect } from 'vitest';
 import { postDeposit } from '@dev/scenarios/owners';
 import { createOwnerWithLinkedBank } from '@test/banking';
 import { test } from '@test/test-server';
+import { users } from '@/modules/users/tables';
 
 test('moves money once for simultaneous requests with one key', async ({ server }) => {
   const owner = await createOwnerWithLinkedBank(server, { availableCents: 50_000 });
@@ -60,4 +61,13 @@ test('returns 422 that names a missing Idempotency-Key', async ({ server }) => {
     .expect(422);
 
   expect(Object.keys(response.body.fieldErrors)).toEqual(['Idempotency-Key']);
+});
+
+test('returns 401 when the owner is deleted after the session check', async ({ server }) => {
+  const owner = await createOwnerWithLinkedBank(server, { availableCents: 500 });
+  await server.db.update(users).set({ deletedAt: server.clock.now() });
+
+  const response = await owner.api.post('/transfers', { ...owner.outbound, amountCents: 100 });
+
+  expect(response.body).toMatchObject({ status: 401, code: 'unauthenticated' });
 });

@@ -2,6 +2,7 @@ import { createHash } from 'node:crypto';
 import { and, eq, sql } from 'drizzle-orm';
 import { defineStatement, type Database } from '@/db/database';
 import type { Dependencies } from '@/dependencies';
+import { createUnauthenticatedProblem } from '@/http/authentication';
 import { createRefusal, Problem, type ProblemBody } from '@/http/problem';
 import { runOwnerTransactionWithRead, type OwnerTransaction } from './owner-transaction';
 import { idempotencyKeys } from './tables';
@@ -58,6 +59,10 @@ export function runIdempotently(
     request.userId,
     readKey,
     async (transaction, [stored]) => {
+      // The request was authenticated before the lock, and a deletion may have committed since.
+      if (transaction.owner.deletedAt) {
+        throw createUnauthenticatedProblem(`userId ${request.userId} is deleted`);
+      }
       if (stored && stored.requestHash !== request.requestHash) {
         throw createRefusal({
           code: 'idempotency_key_reused',
