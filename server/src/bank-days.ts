@@ -20,7 +20,7 @@ function getHolidays(year: number): Set<string> {
   return holidays;
 }
 
-export function isBankDay(date: string): boolean {
+function isBankDay(date: string): boolean {
   const midnight = new Date(date);
   return (
     !WEEKEND_DAYS.includes(midnight.getUTCDay()) &&
@@ -28,7 +28,7 @@ export function isBankDay(date: string): boolean {
   );
 }
 
-export function addBankDays(date: string, dayCount: number): string {
+function addBankDays(date: string, dayCount: number): string {
   let bankDay = date;
   for (let index = 0; index < dayCount; index += 1) {
     do bankDay = addDays(bankDay, 1);

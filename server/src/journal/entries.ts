@@ -102,7 +102,7 @@ export async function postEntry(transaction: OwnerTransaction, entry: Entry): Pr
 }
 
 /** Returns the postings of an entry, or an empty list when `entryKey` was never posted. */
-export function listPostings(
+function listPostings(
   db: Database,
   params: { userId: string; entryKey: string },
 ): Promise<Posting[]> {

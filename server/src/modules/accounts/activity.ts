@@ -63,6 +63,14 @@ async function recordOnInternalAccount(
   if (account) await recordTransaction(transaction, { ...row, accountId: account.id });
 }
 
+/** Shows a finished payment. It moves no money: the caller posts it. */
+export function recordPostedTransaction(
+  transaction: OwnerTransaction,
+  row: ActivityRow,
+): Promise<void> {
+  return recordOnInternalAccount(transaction, { ...row, status: 'posted' });
+}
+
 /**
  * Posts an entry and records its change of `available` on the Paidwick account, if the owner has
  * one. Returns false when the entry was already posted.
@@ -76,8 +84,7 @@ export async function postActivity(
 
   const amountCents = calculateNetChangeCents(entry.postings, 'available');
   if (amountCents !== 0) {
-    const row = { ...activity, id: createId(), amountCents };
-    await recordOnInternalAccount(transaction, { ...row, status: 'posted' });
+    await recordPostedTransaction(transaction, { ...activity, id: createId(), amountCents });
   }
   return true;
 }

@@ -6,8 +6,13 @@ import { postEntry, type Entry } from '@/journal/entries';
 import { releaseHold, settleHold } from '@/journal/holds';
 import type { OwnerTransaction } from '@/journal/owner-transaction';
 import { getProviderRef } from '@/modules/accounts/accounts';
-import { finishTransaction, postActivity } from '@/modules/accounts/activity';
+import {
+  finishTransaction,
+  postActivity,
+  recordPostedTransaction,
+} from '@/modules/accounts/activity';
 import { accounts } from '@/modules/accounts/tables';
+import { POLICY } from '@/policy';
 import type { AchParty } from '@/providers/ledger';
 import { defineOperation } from '@/providers/operations';
 import type { OperationRow } from '@/providers/tables';
@@ -15,8 +20,6 @@ import { buildTransferActivity, getSignedAmountCents } from './activity';
 import { notifyTransferCompleted, notifyTransferFailed } from './notices';
 import type { Transfer } from './schemas';
 import { getTransfer, updateTransfer } from './transfers';
-
-const SETTLEMENT_RETRY_DAYS = 3;
 
 async function getAchParty(db: Database, accountId: string | null): Promise<AchParty> {
   if (!accountId) return { kind: 'platform' };
@@ -48,6 +51,11 @@ async function completeTransfer(
   if (kind === 'inbound') await postEntry(transaction, credit);
   if (kind === 'collection')
     await postActivity(transaction, credit, buildTransferActivity(transfer));
+  if (kind === 'payout') {
+    // An owner who opened a Paidwick account meanwhile sees the held amount leave its balance.
+    const row = { ...buildTransferActivity(transfer), id, amountCents: -amountCents };
+    await recordPostedTransaction(transaction, row);
+  }
   await settleHold(transaction, operation, 'bank_settlement');
   await finishTransaction(transaction, { id });
   await updateTransfer(transaction.db, id, { status: 'completed', completedAt: transaction.now });
@@ -56,7 +64,7 @@ async function completeTransfer(
 
 /** Delays the next automatic settlement, and returns the sentence that tells the owner so. */
 async function postponeSettlement({ db, userId, owner, now }: OwnerTransaction): Promise<string> {
-  const nextSettlementAt = moment(now).add(SETTLEMENT_RETRY_DAYS, 'days').toDate();
+  const nextSettlementAt = moment(now).add(POLICY.bank.settlementRetryDays, 'days').toDate();
   const postponedRows = await db
     .update(accounts)
     .set({ nextSettlementAt })

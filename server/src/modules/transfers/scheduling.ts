@@ -23,7 +23,7 @@ export async function cancelTransfer(
     throw createConflict({
       code: 'transfer_not_cancellable',
       detail: `transfer ${id} has status ${transfer.status}`,
-      userMessage: "This transfer is no longer scheduled, so it can't be cancelled.",
+      userMessage: "This transfer is no longer scheduled, so it can't be canceled.",
     });
   }
   await updateTransfer(db, id, { status: 'cancelled' });

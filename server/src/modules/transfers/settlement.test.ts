@@ -98,3 +98,14 @@ test('keeps income in the Paidwick account once it is open', async ({ server }) 
 
   expect(await owner.listTransfers()).toEqual([]);
 });
+
+test('lists a payout that arrives after the owner opens an account', async ({ server }) => {
+  const owner = await createLinkedOnlyOwner(server);
+  await owner.credit(36_431);
+  const { body: account } = await owner.api.post('/accounts');
+
+  await server.moveClock('2027-01-12T15:00:00Z');
+
+  const { body } = await owner.api.get(`/accounts/${account.id}/transactions`);
+  expect(body.items).toMatchObject([{ type: 'transfer', amountCents: -36_431, status: 'posted' }]);
+});

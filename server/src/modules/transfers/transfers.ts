@@ -5,7 +5,7 @@ import { requireFound } from '@/http/problem';
 import type { Transfer } from './schemas';
 import { transfers, type TransferRow } from './tables';
 
-export function serializeTransfer(row: TransferRow): Transfer {
+function serializeTransfer(row: TransferRow): Transfer {
   const { userId, ...transfer } = row;
   return transfer;
 }
