@@ -47,6 +47,15 @@ test('searches in any case, accent and word order, and by amount', async ({ serv
   }
 });
 
+test('matches one or two letters at the start of a word', async ({ server }) => {
+  const { accountId, ...owner } = await server.createOwnerWithAccount();
+  await postDeposit(server, { accountId, amountCents: 100, senderName: 'Fern Street' });
+  await postDeposit(server, { accountId, amountCents: 200, senderName: 'Studio Kite' });
+  await postDeposit(server, { accountId, amountCents: 300, senderName: 'Eastside' });
+
+  expect(await listAmounts({ accountId, ...owner }, { query: 'St' })).toEqual([200, 100]);
+});
+
 test('treats wildcards in a search as text', async ({ server }) => {
   const owner = await server.createOwnerWithAccount({ availableCents: 700 });
 

@@ -1,4 +1,4 @@
-import { and, desc, eq, gte, lt, ne, sql, type SQL } from 'drizzle-orm';
+import { and, desc, eq, gte, lt, ne, or, sql, type SQL } from 'drizzle-orm';
 import moment from 'moment-timezone';
 import { addDays } from '@/dates';
 import { defineStatement, type Database } from '@/db/database';
@@ -15,15 +15,20 @@ export type TransactionSelection = TransactionFilter & {
   timeZone: string;
 };
 
-export function serializeTransaction(row: TransactionRow): Transaction {
+function serializeTransaction(row: TransactionRow): Transaction {
   const { userId, externalId, searchText, ...transaction } = row;
   return transaction;
 }
 
-function matchWord(word: string): SQL {
-  // Normalized first: a full-width percent sign becomes a wildcard under NFKD.
-  const pattern = `%${word.normalize('NFKD').replace(/[\\%_]/g, '\\$&')}%`;
+function matchPattern(pattern: string): SQL {
   return sql`${transactions.searchText} like ${normalizeSearchText(sql`${pattern}::text`)}`;
+}
+
+function matchWord(word: string): SQL | undefined {
+  // One or two letters form a trigram, which the index needs, only at the start of a word.
+  if (/^[a-z]{1,2}$/i.test(word)) return or(matchPattern(`${word}%`), matchPattern(`% ${word}%`));
+  // Normalized first: a full-width percent sign becomes a wildcard under NFKD.
+  return matchPattern(`%${word.normalize('NFKD').replace(/[\\%_]/g, '\\$&')}%`);
 }
 
 function buildFilter(selection: TransactionSelection): SQL | undefined {

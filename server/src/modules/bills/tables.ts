@@ -86,7 +86,7 @@ export const billPayments = pgTable(
     index().on(table.userId, table.sendOn, table.id),
     index().on(table.payeeId, table.sendOn, table.id),
     index('bill_payments_due_index')
-      .on(table.sendOn)
+      .on(table.sendOn, table.id)
       .where(sql`${table.status} = 'scheduled'`),
     index('bill_payments_upcoming_index')
       .on(table.userId, table.sendOn, table.id)

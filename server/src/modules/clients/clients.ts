@@ -1,6 +1,7 @@
 import { and, eq } from 'drizzle-orm';
 import { createId } from '@/db/columns';
 import type { Database } from '@/db/database';
+import { normalizeText } from '@/db/text-search';
 import { requireFound } from '@/http/problem';
 import type { NewClient } from './schemas';
 import { clients, type ClientRow } from './tables';
@@ -22,7 +23,8 @@ export async function saveClient(
   { db, userId, now }: { db: Database; userId: string; now: Date },
   { id = createId(), address, ...input }: NewClient,
 ): Promise<ClientRow> {
-  const details = { ...input, address: address || null, removedAt: null };
+  const searchText = normalizeText(`${input.name} ${input.email}`);
+  const details = { ...input, address: address || null, searchText, removedAt: null };
   const [client] = await db
     .insert(clients)
     .values({ ...details, id, userId, createdAt: now })

@@ -1,6 +1,6 @@
 import { and, desc, eq, inArray, isNull, sql, type SQL } from 'drizzle-orm';
 import type { Database } from '@/db/database';
-import { containsText, normalizeText } from '@/db/text-search';
+import { containsText } from '@/db/text-search';
 import type { Page } from '@/http/pagination';
 import { requireFound } from '@/http/problem';
 import { invoices, OPEN_INVOICE_STATUSES, openInvoiceTotals } from '@/modules/invoices/tables';
@@ -69,13 +69,12 @@ export async function listClients(
   db: Database,
   { userId, query, cursor, limit }: { userId: string } & ClientQuery,
 ): Promise<Page<Client>> {
-  const searchText = normalizeText(sql`${clients.name} || ' ' || ${clients.email}`);
   const isAfterCursor = sql`(lower(${clients.name}), ${clients.id}) >
     (select lower(name), id from clients previous where id = ${cursor} and user_id = ${userId})`;
   const where = and(
     eq(clients.userId, userId),
     isNull(clients.removedAt),
-    query ? containsText(searchText, query) : undefined,
+    query ? containsText(clients.searchText, query) : undefined,
     cursor ? isAfterCursor : undefined,
   );
   const rows = await selectClients(db, where, limit + 1);

@@ -15,11 +15,16 @@ export const clients = pgTable(
     /** A billing address of one or more lines, printed on invoices. */
     address: text(),
     vaultCustomerRef: text(),
+    /** The name and e-mail address after `normalizeText`. */
+    searchText: text().notNull(),
     createdAt: instantColumn().notNull(),
     /** A removed client leaves the list. The row stays, because invoices and charges refer to it. */
     removedAt: instantColumn(),
   },
-  (table) => [index('clients_name_index').on(table.userId, sql`lower(${table.name})`, table.id)],
+  (table) => [
+    index('clients_name_index').on(table.userId, sql`lower(${table.name})`, table.id),
+    index('clients_search_index').using('gin', table.userId, table.searchText.op('gin_trgm_ops')),
+  ],
 );
 
 export type ClientRow = typeof clients.$inferSelect;

@@ -27,7 +27,7 @@ export const goals = pgTable(
   },
   (table) => [
     index().on(table.userId),
-    index().on(table.nextSweepOn).where(isNotNull(table.nextSweepOn)),
+    index().on(table.nextSweepOn, table.id).where(isNotNull(table.nextSweepOn)),
   ],
 );
 

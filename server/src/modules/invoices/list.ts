@@ -43,7 +43,14 @@ async function buildSearchFilter(
   const matchedClients = await db
     .select({ id: clients.id })
     .from(clients)
-    .where(and(eq(clients.userId, userId), containsText(normalizeText(clients.name), query)))
+    .where(
+      and(
+        eq(clients.userId, userId),
+        // The indexed text narrows the scan. It also holds the e-mail address, which must not match.
+        containsText(clients.searchText, query),
+        containsText(normalizeText(clients.name), query),
+      ),
+    )
     .limit(MAXIMUM_MATCHED_CLIENT_COUNT);
   const clientIds = matchedClients.map(({ id }) => id);
   return or(containsText(invoices.searchText, query), inArray(invoices.clientId, clientIds));

@@ -45,7 +45,7 @@ export const transfers = pgTable(
   (table) => [
     index().on(table.userId, table.createdAt, table.id),
     index('transfers_due_index')
-      .on(table.scheduledFor)
+      .on(table.scheduledFor, table.id)
       .where(sql`${table.status} = 'scheduled'`),
     index('transfers_open_index')
       .on(table.userId, table.status, table.scheduledFor, table.id)
