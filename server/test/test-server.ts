@@ -17,7 +17,7 @@ import { INVARIANTS } from '@/modules/registry';
 import { createApiClient } from './api-client';
 
 /** Monday, 10:00 in New York. */
-export const START_INSTANT = '2027-01-11T15:00:00Z';
+const START_INSTANT = '2027-01-11T15:00:00Z';
 
 const ERROR_LOG_LEVEL = 50;
 

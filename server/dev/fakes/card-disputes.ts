@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import type { CardDisputes, NetworkDispute } from '@/providers/card-disputes';
-import type { ProviderResult } from '@/providers/provider';
+import type { ProviderResult, StatementLine } from '@/providers/provider';
 import type { FakeKit } from './kit';
+import { openMovements } from './movements';
 
 interface ReceivedEvidence {
   statement: string;
@@ -22,9 +23,18 @@ export interface FakeCardDisputes extends CardDisputes {
   findReceivedEvidence(disputeRef: string): Promise<ReceivedEvidence | null>;
 }
 
+/** What the processor withdrew for each dispute, as its statement lists it. */
+export function openDisputeDebits(kit: FakeKit) {
+  return openMovements<Pick<StatementLine, 'amountCents' | 'status'>>(
+    kit,
+    'cardProcessor.disputeDebits',
+  );
+}
+
 export function createFakeCardDisputes(kit: FakeKit): FakeCardDisputes {
   const disputes = kit.openCollection<StoredDispute>('cardProcessor.disputes');
   const responses = kit.openCollection<ProviderResult>('cardProcessor.disputeResponses');
+  const debits = openDisputeDebits(kit);
 
   function emitDisputeEvent(disputeRef: string): Promise<void> {
     return kit.emitEvent('cardProcessor', 'dispute', disputeRef);
@@ -68,11 +78,13 @@ export function createFakeCardDisputes(kit: FakeKit): FakeCardDisputes {
       const disputeRef = `dp_${randomUUID()}`;
       const evidenceDueAt = dispute.evidenceDueAt.toISOString();
       await disputes.insert(disputeRef, { ...dispute, evidenceDueAt, status: 'open' });
+      await debits.insert(disputeRef, { amountCents: dispute.amountUsdCents, status: 'succeeded' });
       await emitDisputeEvent(disputeRef);
       return disputeRef;
     },
     async decideDispute(disputeRef, outcome) {
       await disputes.update(disputeRef, { status: outcome });
+      if (outcome === 'won') await debits.update(disputeRef, { status: 'returned' });
       await emitDisputeEvent(disputeRef);
     },
     findReceivedEvidence: async (disputeRef) => (await disputes.get(disputeRef)).evidence ?? null,

@@ -3,7 +3,7 @@ import type { Currency } from '@shared/currencies';
 import { getUsdRate } from '@/modules/rates/rates';
 import type { CardProcessor, ChargeRequest, ChargeResult } from '@/providers/card-processor';
 import type { ProviderResult } from '@/providers/provider';
-import { createFakeCardDisputes, type FakeCardDisputes } from './card-disputes';
+import { createFakeCardDisputes, openDisputeDebits, type FakeCardDisputes } from './card-disputes';
 import type { Fake, FakeKit } from './kit';
 import { openMovements } from './movements';
 import {
@@ -158,6 +158,7 @@ export function createFakeCardProcessor(kit: FakeKit): FakeCardProcessor {
     listStatementLines: async (date) => [
       ...(await charges.listLines(date)),
       ...(await refunds.listLines(date)),
+      ...(await openDisputeDebits(kit).listLines(date, 'dispute')),
     ],
     reportBankOutcome,
     async listReceivedCharges() {

@@ -16,9 +16,9 @@ interface StoredFiling extends FilingResult {
 }
 
 /** Registered in both states, with any suffix. */
-export const TAKEN_NAME = 'Blue Hen Holdings';
+const TAKEN_NAME = 'Blue Hen Holdings';
 /** The state rejects a filing whose name contains this word. */
-export const REJECTED_NAME_WORD = 'rejected';
+const REJECTED_NAME_WORD = 'rejected';
 
 const DECISION_DELAY_MS = 5 * 60_000;
 const NAME_REJECTION = 'The name is too close to one that is already on the register.';

@@ -10,15 +10,13 @@ export const TEST_CARDS = {
   declined_after_saving: '4000000000000341',
 } as const;
 
-export const TEST_ROUTING_NUMBER = '110000000';
-
 export const TEST_BANK_ACCOUNTS = {
   approved: '000123456789',
   failed: '000111111116',
   returned: '000222222227',
 } as const;
 
-export const TEST_IBANS = {
+const TEST_IBANS = {
   approved: 'DE89370400440532013000',
   failed: 'DE62370400440532013001',
   returned: 'DE35370400440532013002',

@@ -26,11 +26,12 @@ export interface EventSource {
 
 /** One movement of money in a provider's own books. */
 export interface StatementLine {
-  /** `operation`, whose `ref` is our operation id, or `deposit`, whose `ref` is the bank's. */
-  type: 'operation' | 'deposit';
+  /** The `ref` of an `operation` is our operation id. The others carry the provider's reference. */
+  type: 'operation' | 'deposit' | 'dispute';
   ref: string;
-  /** In the currency that the movement was requested in. */
+  /** In the currency that the movement was requested in. For a dispute, the USD withdrawn. */
   amountCents: number;
+  /** A dispute's withdrawal is `succeeded`, and `returned` once the dispute is won. */
   status: ProviderResult['status'];
 }
 

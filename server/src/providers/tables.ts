@@ -40,6 +40,15 @@ export const providerEvents = pgTable(
   (table) => [primaryKey({ columns: [table.provider, table.eventId] })],
 );
 
+const DISCREPANCY_KINDS = [
+  'contradiction',
+  'invariant',
+  'statement',
+  'stuck_operation',
+  'excess_reversal',
+  'deleted_owner',
+] as const;
+
 /** A difference between our records and a provider's, or a broken invariant, for staff to resolve. */
 export const discrepancies = pgTable(
   'discrepancies',
@@ -47,7 +56,7 @@ export const discrepancies = pgTable(
     id: idColumn(),
     /** Names the fact, so that finding it again adds no row. */
     key: text().notNull().unique(),
-    kind: text({ enum: ['contradiction', 'invariant', 'statement', 'stuck_operation'] }).notNull(),
+    kind: text({ enum: DISCREPANCY_KINDS }).notNull(),
     userId: uuid().references(() => users.id),
     detail: text().notNull(),
     createdAt: instantColumn().notNull(),

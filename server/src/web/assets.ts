@@ -4,7 +4,7 @@ import express, { Router } from 'express';
 import { buildColorVariables, type ColorScheme } from '@shared/palette';
 import { ASSETS_DIRECTORY } from '@/paths';
 
-export const FONTS_DIRECTORY = dirname(
+const FONTS_DIRECTORY = dirname(
   createRequire(import.meta.url).resolve(
     '@fontsource-variable/inter/files/inter-latin-wght-normal.woff2',
   ),

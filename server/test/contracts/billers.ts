@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { expect } from 'vitest';
+import { getLocalDate } from '@/dates';
 import type { Billers, BillPaymentRequest } from '@/providers/billers';
 import { test, type TestServer } from '../test-server';
 
@@ -29,5 +30,20 @@ export function testBillersContract(createSubject: (server: TestServer) => Subje
 
   test('finds no payment for an operationId that was never sent', async ({ server }) => {
     expect(await createSubject(server).billers.findPayment(randomUUID())).toBeNull();
+  });
+
+  test("lists a payment on that day's statement", async ({ server }) => {
+    const { billers, request } = createSubject(server);
+    const operationId = randomUUID();
+    const { status } = await billers.sendPayment({ ...request, operationId });
+
+    const lines = await billers.listStatementLines(getLocalDate(server.clock.now(), 'UTC'));
+
+    expect(lines).toContainEqual({
+      type: 'operation',
+      ref: operationId,
+      amountCents: request.amountCents,
+      status,
+    });
   });
 }

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { expect } from 'vitest';
+import { getLocalDate } from '@/dates';
 import type { CardProcessor } from '@/providers/card-processor';
 import { test, type TestServer } from '../test-server';
 
@@ -76,5 +77,24 @@ export function testCardProcessorContract(createSubject: (server: TestServer) =>
     const results = [await createRefund(), await createRefund()];
 
     expect(results).toMatchObject([{ status: 'succeeded' }, { status: 'failed' }]);
+  });
+
+  test("lists a charge and its refund on that day's statement", async ({ server }) => {
+    const subject = createSubject(server);
+    const request = await buildChargeRequest(subject, 'approved_card');
+    const { providerRef: chargeRef } = await subject.processor.createCharge(request);
+    const refundId = randomUUID();
+    await subject.processor.createRefund({ operationId: refundId, chargeRef, amountCents: 6_000 });
+
+    const lines = await subject.processor.listStatementLines(
+      getLocalDate(server.clock.now(), 'UTC'),
+    );
+
+    expect(lines).toEqual(
+      expect.arrayContaining([
+        { type: 'operation', ref: request.operationId, amountCents: 10_000, status: 'succeeded' },
+        { type: 'operation', ref: refundId, amountCents: 6_000, status: 'succeeded' },
+      ]),
+    );
   });
 }

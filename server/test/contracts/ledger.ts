@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { expect } from 'vitest';
+import { getLocalDate } from '@/dates';
 import type { Ledger } from '@/providers/ledger';
 import { test, type TestServer } from '../test-server';
 
@@ -84,5 +85,21 @@ export function testLedgerContract(createSubject: (server: TestServer) => Promis
 
     expect([started.status, settled?.status]).toEqual(['processing', 'succeeded']);
     expect(returned).toMatchObject({ status: 'returned', failureReason: expect.any(String) });
+  });
+
+  test('lists a transfer on the statement of the day that it settled', async ({ server }) => {
+    const subject = await createSubject(server);
+    const request = buildPayout(subject);
+    await subject.ledger.startAchTransfer(request);
+    await subject.settleTransfers();
+
+    const lines = await subject.ledger.listStatementLines(getLocalDate(server.clock.now(), 'UTC'));
+
+    expect(lines).toContainEqual({
+      type: 'operation',
+      ref: request.operationId,
+      amountCents: 12_000,
+      status: 'succeeded',
+    });
   });
 }

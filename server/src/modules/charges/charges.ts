@@ -130,6 +130,8 @@ export async function setChargeDisputed(
   isDisputed: boolean,
 ): Promise<void> {
   const charge = await getChargeRow(transaction.db, { userId: transaction.userId, id: chargeId });
+  // A returned payment stays failed, whatever becomes of its dispute.
+  if (charge.returnedAt) return;
   await updateCharge(transaction, chargeId, {
     status: isDisputed ? 'disputed' : getSettledStatus(charge),
   });

@@ -7,7 +7,7 @@ import {
   createOwnerWithClient,
   createOwnerWithSavedMethod,
   getAvailableCents,
-} from '@test/charge-fixtures';
+} from '@test/charges';
 import { test } from '@test/test-server';
 
 test('credits a saved card charge net of 2.9% + 30¢', async ({ server }) => {

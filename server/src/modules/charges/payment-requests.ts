@@ -1,4 +1,4 @@
-import { and, desc, eq, gt, isNull, type SQL } from 'drizzle-orm';
+import { and, desc, eq, isNull, type SQL } from 'drizzle-orm';
 import moment from 'moment';
 import { formatAmount } from '@shared/amounts';
 import { LIMITS } from '@shared/limits';
@@ -18,7 +18,7 @@ import { getBusinessName } from '@/modules/users/users';
 import { POLICY } from '@/policy';
 import { mailClient } from './receipts';
 import type { PaymentRequest, PaymentRequestInput } from './schemas';
-import { paymentRequests, type PaymentRequestRow } from './tables';
+import { matchOpenRequests, paymentRequests, type PaymentRequestRow } from './tables';
 
 /** An `OwnerTransaction` is one. */
 interface OwnerScope {
@@ -59,14 +59,7 @@ export async function getPaymentRequest(scope: OwnerScope, id: string): Promise<
 
 /** Lists the newest links that still wait for the client. */
 export function listOpenPaymentRequests(scope: OwnerScope): Promise<PaymentRequest[]> {
-  return selectRequests(
-    scope,
-    and(
-      gt(paymentRequests.expiresAt, scope.now),
-      isNull(paymentRequests.completedAt),
-      isNull(paymentRequests.cancelledAt),
-    ),
-  );
+  return selectRequests(scope, matchOpenRequests(scope.now));
 }
 
 /** Accepts any text from a URL. The links of a deleted owner are not found. */

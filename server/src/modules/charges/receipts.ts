@@ -30,13 +30,14 @@ export function buildReceiptRows(charge: Charge, owner: UserRow): ReceiptRow[] {
   return rows.filter((row): row is ReceiptRow => Boolean(row.value));
 }
 
-/** Queues an e-mail to a client in the owner's name. */
+/** Queues an e-mail to a client in the owner's name. A deleted owner's clients have no address. */
 export async function mailClient(
   transaction: OwnerTransaction,
   clientId: string,
   mail: Omit<Mail, 'to' | 'onBehalfOf'>,
 ): Promise<void> {
   const { db, userId, owner } = transaction;
+  if (owner.deletedAt) return;
   const client = await getClientRow(db, { userId, id: clientId });
   await enqueueMail(transaction, {
     ...mail,

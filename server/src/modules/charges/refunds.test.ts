@@ -2,9 +2,12 @@ import { expect } from 'vitest';
 import { linkBank } from '@dev/scenarios/banking';
 import { chargeSavedMethod, payInvoice } from '@dev/scenarios/charges';
 import { createClient, createSentInvoice } from '@dev/scenarios/invoices';
-import { createOwnerWithSavedMethod, getAvailableCents } from '@test/charge-fixtures';
+import { protectInvoice } from '@dev/scenarios/protections';
+import { createOwnerWithSavedMethod, getAvailableCents } from '@test/charges';
 import { test } from '@test/test-server';
 import { runOwnerTransaction } from '@/journal/owner-transaction';
+import { setAccountFrozen } from '@/modules/accounts/freezing';
+import { discrepancies } from '@/providers/tables';
 import { setChargeDisputed } from './charges';
 
 /** A $100.00 card charge, which leaves $96.80 available. */
@@ -109,4 +112,44 @@ test('refunds for an owner with only a linked bank', async ({ server }) => {
   const response = await api.post(`/charges/${charge.id}/refunds`, {});
 
   expect(response.body).toMatchObject({ status: 'succeeded', amountCents: 10_000 });
+});
+
+test("sends a refund that the client's bank returns to staff", async ({ server }) => {
+  const { api, chargePath } = await createOwnerWithCharge(server);
+  await api.post(`${chargePath}/refunds`, { amountCents: 4_000 }).expect(201);
+  const processorRefunds = server.kit.openCollection('cardProcessor.refunds');
+  const [{ key: operationId }] = await processorRefunds.list();
+
+  await processorRefunds.update(operationId, { status: 'returned' });
+  await server.kit.emitEvent('cardProcessor', 'operation', operationId);
+  await server.runUntilIdle();
+
+  expect(await server.db.select().from(discrepancies)).toMatchObject([{ kind: 'contradiction' }]);
+});
+
+test('refuses a refund from a frozen account', async ({ server }) => {
+  const { api, userId, chargePath } = await createOwnerWithCharge(server);
+  await runOwnerTransaction(server.dependencies, userId, (transaction) =>
+    setAccountFrozen(transaction, true),
+  );
+
+  const response = await api.post(`${chargePath}/refunds`, { amountCents: 100 });
+
+  expect(response.body).toMatchObject({ status: 422, code: 'account_frozen' });
+});
+
+test("debits a refund once on a recovered invoice, whose next payment is the owner's", async ({
+  server,
+}) => {
+  const owner = await server.createOwnerWithAccount({ availableCents: 20_000 });
+  const { userId } = owner;
+  const { id: invoiceId } = await createSentInvoice(server, { userId, totalCents: 400_000 });
+  await protectInvoice(server, { userId, invoiceId });
+  const charge = await payInvoice(server, { invoiceId });
+  await owner.api.post(`/charges/${charge.id}/refunds`, {}).expect(201);
+  expect(await getAvailableCents(owner)).toBe(8_000);
+
+  await payInvoice(server, { invoiceId });
+
+  expect(await getAvailableCents(owner)).toBe(396_370);
 });

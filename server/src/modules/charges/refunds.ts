@@ -8,8 +8,10 @@ import { findDebitRefusal, listAccounts, requirePayoutAccount } from '@/modules/
 import { finishTransaction, recordPendingTransaction } from '@/modules/accounts/activity';
 import { reduceOnlinePayment } from '@/modules/invoice-payments/online-payments';
 import { notifyOwner } from '@/modules/notifications/notifications';
+import { reportDiscrepancy } from '@/providers/discrepancies';
 import { defineOperation } from '@/providers/operations';
 import type { ProviderResult } from '@/providers/provider';
+import type { OperationRow } from '@/providers/tables';
 import {
   calculateRefundableCents,
   getCharge,
@@ -19,6 +21,7 @@ import {
   serializeRefund,
   updateCharge,
 } from './charges';
+import { reportExcessReversal } from './excess-reversals';
 import { sendRefundNotice } from './receipts';
 import type { Charge, Refund } from './schemas';
 import { refunds, type RefundRow } from './tables';
@@ -41,7 +44,21 @@ async function completeRefund(
   if (invoiceId && !charge.returnedAt) {
     await reduceOnlinePayment(transaction, { invoiceId, chargeId, amountCents, cause: 'refund' });
   }
+  await reportExcessReversal(transaction, chargeId);
   await sendRefundNotice(transaction, { ...charge, refundedCents }, amountCents);
+}
+
+/** The money is still the client's, so staff find another way to pay it. */
+function reportReturnedRefund(
+  transaction: OwnerTransaction,
+  { id, userId, subjectId }: OperationRow,
+): Promise<void> {
+  return reportDiscrepancy(transaction, {
+    key: `operation:${id}:returned`,
+    kind: 'contradiction',
+    userId,
+    detail: `refund ${subjectId} succeeded, but the client's bank returned it`,
+  });
 }
 
 export const refundOperation = defineOperation<ProviderResult>({
@@ -54,7 +71,8 @@ export const refundOperation = defineOperation<ProviderResult>({
   },
   find: ({ providers }, operation) => providers.cardProcessor.findRefund(operation.id),
   async apply(transaction, operation, { status, failureReason = "The refund didn't go through." }) {
-    if (status !== 'succeeded' && status !== 'failed') return;
+    if (status === 'processing') return;
+    if (status === 'returned') return reportReturnedRefund(transaction, operation);
     const { db, userId } = transaction;
     const refund = await getRefund(db, operation.subjectId);
     const charge = await getCharge(db, { userId, id: refund.chargeId });

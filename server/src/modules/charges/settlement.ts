@@ -14,8 +14,9 @@ import { notifyOwner } from '@/modules/notifications/notifications';
 import { calculateProcessingFeeCents } from '@/policy';
 import type { ChargeResult } from '@/providers/card-processor';
 import { getCharge, updateCharge } from './charges';
+import { reportExcessReversal } from './excess-reversals';
 import { sendBankFailureNotice, sendReceipt } from './receipts';
-import { saveMethod } from './saved-methods';
+import { findSavedMethod, saveMethod } from './saved-methods';
 import type { Charge } from './schemas';
 import { paymentRequests, type ChargeRow } from './tables';
 
@@ -70,6 +71,9 @@ async function creditCharge(
 async function saveConsentedMethod(transaction: OwnerTransaction, row: ChargeRow): Promise<void> {
   const { clientId, consentText, method, token, brand, last4 } = row;
   if (!consentText || method === 'card_present' || !brand || !last4) return;
+  // A bank payment settles days later, by when the client may have saved another method.
+  const currentMethod = await findSavedMethod(transaction, clientId);
+  if (currentMethod && currentMethod.consentedAt > row.createdAt) return;
   await saveMethod(transaction, {
     clientId,
     source: { method, token, brand, last4 },
@@ -144,6 +148,8 @@ async function failCharge(
       target,
     });
   }
+
+  if (isReturned) await reportExcessReversal(transaction, id);
 
   // A card's decline shows on the spot. A bank answers days later, when nobody is watching.
   if (charge.method !== 'bank') return;

@@ -1,4 +1,4 @@
-import { sql } from 'drizzle-orm';
+import { and, gt, isNull, sql, type SQL } from 'drizzle-orm';
 import { check, index, jsonb, numeric, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { CURRENCY_CODES } from '@shared/currencies';
 import { centsColumn, idColumn, instantColumn } from '@/db/columns';
@@ -148,3 +148,9 @@ export const paymentRequests = pgTable(
 );
 
 export type PaymentRequestRow = typeof paymentRequests.$inferSelect;
+
+/** Matches the links that still wait for the client. */
+export function matchOpenRequests(now: Date): SQL | undefined {
+  const { expiresAt, completedAt, cancelledAt } = paymentRequests;
+  return and(gt(expiresAt, now), isNull(completedAt), isNull(cancelledAt));
+}

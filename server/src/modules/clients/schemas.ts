@@ -12,7 +12,7 @@ import {
 } from '@/http/fields';
 import { pageQuerySchema } from '@/http/pagination';
 
-export const countryField = z.enum(COUNTRY_CODES, 'Choose a country.').meta({ id: 'Country' });
+const countryField = z.enum(COUNTRY_CODES, 'Choose a country.').meta({ id: 'Country' });
 
 export const clientInputSchema = z
   .object({

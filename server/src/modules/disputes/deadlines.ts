@@ -17,7 +17,7 @@ export function getNextActionInstant(respondBy: Date, now: Date): Date {
   return reminders.find((instant) => instant > now) ?? respondBy;
 }
 
-export function isAwaitingResponse(dispute: DisputeRow): boolean {
+function isAwaitingResponse(dispute: DisputeRow): boolean {
   return dispute.status === 'open' && dispute.response === null;
 }
 

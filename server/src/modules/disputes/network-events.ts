@@ -7,6 +7,7 @@ import { runOwnerTransaction, type OwnerTransaction } from '@/journal/owner-tran
 import { postActivity, type Activity } from '@/modules/accounts/activity';
 import { getCharge, setChargeDisputed } from '@/modules/charges/charges';
 import { chargeOperation } from '@/modules/charges/creation';
+import { reportExcessReversal } from '@/modules/charges/excess-reversals';
 import type { Charge } from '@/modules/charges/schemas';
 import { reduceOnlinePayment } from '@/modules/invoice-payments/online-payments';
 import { POLICY } from '@/policy';
@@ -76,6 +77,7 @@ async function openDispute(
   );
   await debitDispute(transaction, dispute, charge);
   await setChargeDisputed(transaction, charge.id, true);
+  await reportExcessReversal(transaction, charge.id);
   await attachDocuments(transaction, dispute.id, charge);
   await notifyDisputeOwner(transaction, dispute, {
     title: 'A payment was disputed',
@@ -163,7 +165,8 @@ async function syncDispute(dependencies: Dependencies, providerRef: string): Pro
   await runOwnerTransaction(dependencies, operation.userId, async (transaction) => {
     const { db, userId } = transaction;
     const charge = await getCharge(db, { userId, id: operation.subjectId });
-    if (!charge.settledAt || charge.status === 'failed') {
+    const [row] = await db.select().from(disputes).where(eq(disputes.providerRef, providerRef));
+    if (!row && (!charge.settledAt || charge.status === 'failed')) {
       return reportDiscrepancy(transaction, {
         key: `dispute:${providerRef}:unsettled_charge`,
         kind: 'contradiction',
@@ -171,7 +174,7 @@ async function syncDispute(dependencies: Dependencies, providerRef: string): Pro
         detail: `the provider reports dispute ${providerRef}, but charge ${charge.id} is ${charge.status}`,
       });
     }
-    const [row] = await db.select().from(disputes).where(eq(disputes.providerRef, providerRef));
+
     const dispute = row ?? (await openDispute(transaction, charge, { ...network, providerRef }));
     if (network.status === 'won' || network.status === 'lost') {
       await applyDecision(transaction, { dispute, charge, outcome: network.status });

@@ -2,7 +2,7 @@ import { describe, expect } from 'vitest';
 import { payInvoice } from '@dev/scenarios/charges';
 import { createSentInvoice } from '@dev/scenarios/invoices';
 import { createOutsidePayment, protectInvoice } from '@dev/scenarios/protections';
-import { createOwnerWithInvoice } from '@test/invoice-fixture';
+import { createOwnerWithInvoice } from '@test/invoices';
 import { test } from '@test/test-server';
 
 describe('GET /credit-profile', () => {

@@ -8,7 +8,7 @@ import {
   protectInvoice,
 } from '@dev/scenarios/protections';
 import { createStaffUser } from '@dev/scenarios/staff';
-import { createOwnerWithInvoice } from '@test/invoice-fixture';
+import { createOwnerWithInvoice } from '@test/invoices';
 import { test, type TestServer } from '@test/test-server';
 import { runOwnerTransaction } from '@/journal/owner-transaction';
 import { writeOffProtection } from '@/modules/protections/review';

@@ -97,6 +97,7 @@ function buildPostings(settlement: Settlement, payment: InvoicePaymentRow): Post
 }
 
 function describeSettlement({ netCents, repaidCents }: Settlement): string {
+  if (netCents < 0) return `The fees were more, so ${formatAmount(-netCents)} left your balance.`;
   if (repaidCents === 0) return `You receive ${formatAmount(netCents)} after fees.`;
   if (netCents === 0) return 'It repays the funding that you already received. You owe nothing.';
   return `${formatAmount(repaidCents)} repays your funding, and you receive ${formatAmount(netCents)} after fees.`;

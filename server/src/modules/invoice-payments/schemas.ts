@@ -64,7 +64,7 @@ export const voidInputSchema = z.object({
     .meta({ description: "Also copies the invoice to a draft: the result's replacedById." }),
 });
 
-export const FUTURE_SERVICES = ['credit_line', 'client_pay_later'] as const;
+const FUTURE_SERVICES = ['credit_line', 'client_pay_later'] as const;
 
 const futureServiceField = z.enum(FUTURE_SERVICES).meta({ id: 'FutureService' });
 

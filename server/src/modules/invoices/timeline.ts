@@ -1,8 +1,11 @@
-import { and, eq, isNull } from 'drizzle-orm';
+import { and, desc, eq, isNull } from 'drizzle-orm';
 import { runTransaction, type Database } from '@/db/database';
 import type { Dependencies } from '@/dependencies';
 import type { InvoiceEvent } from './schemas';
 import { invoiceEvents, invoices, type InvoiceEventKind, type InvoiceRow } from './tables';
+
+/** Anyone with the pay link can add events, by failing to pay. */
+const MAXIMUM_EVENT_COUNT = 200;
 
 /** The owner reads `detail` under the event's title, so write a phrase: "$375.50 by card". */
 export async function addInvoiceEvent(
@@ -14,14 +17,16 @@ export async function addInvoiceEvent(
   await db.insert(invoiceEvents).values({ invoiceId, kind, detail, occurredAt: now });
 }
 
-/** Oldest first. */
-export function listInvoiceEvents(db: Database, invoiceId: string): Promise<InvoiceEvent[]> {
+/** Lists the latest events, oldest first. */
+export async function listInvoiceEvents(db: Database, invoiceId: string): Promise<InvoiceEvent[]> {
   const { id, kind, detail, occurredAt } = invoiceEvents;
-  return db
+  const events = await db
     .select({ id, kind, detail, occurredAt })
     .from(invoiceEvents)
     .where(eq(invoiceEvents.invoiceId, invoiceId))
-    .orderBy(occurredAt, id);
+    .orderBy(desc(occurredAt), desc(id))
+    .limit(MAXIMUM_EVENT_COUNT);
+  return events.toReversed();
 }
 
 /** Records the first visit to the pay page. Later visits write nothing. */

@@ -5,7 +5,7 @@ import { getBalanceCents } from '@/journal/balances';
 import type { OwnerTransaction } from '@/journal/owner-transaction';
 import { getProviderRef, listAccounts, updateAccount } from '@/modules/accounts/accounts';
 import { transactions } from '@/modules/accounts/tables';
-import { charges } from '@/modules/charges/tables';
+import { charges, matchOpenRequests, paymentRequests } from '@/modules/charges/tables';
 import { invoices, invoiceSeries, OPEN_INVOICE_STATUSES } from '@/modules/invoices/tables';
 import { plans } from '@/modules/plans/tables';
 import { transfers } from '@/modules/transfers/tables';
@@ -47,26 +47,28 @@ async function assertNoOpenTransfers(
 
 /** Returns, in the owner's words, what still needs an account to be paid into, or null. */
 async function findPayoutNeed(transaction: OwnerTransaction): Promise<string | null> {
-  const { db, userId } = transaction;
-  const [invoiceCount, seriesCount, planCount, chargeCount, availableCents, holdCents] =
-    await Promise.all([
-      db.$count(
-        invoices,
-        and(eq(invoices.userId, userId), inArray(invoices.status, OPEN_INVOICE_STATUSES)),
-      ),
-      db.$count(
-        invoiceSeries,
-        and(eq(invoiceSeries.userId, userId), isNotNull(invoiceSeries.nextRunDate)),
-      ),
-      db.$count(plans, and(eq(plans.userId, userId), eq(plans.active, true))),
-      db.$count(charges, and(eq(charges.userId, userId), eq(charges.status, 'pending'))),
-      getBalanceCents(transaction, 'available'),
-      getBalanceCents(transaction, 'hold'),
-    ]);
-  if (invoiceCount > 0) return 'unpaid invoices';
-  if (seriesCount > 0) return 'recurring invoices';
-  if (planCount > 0) return 'active recurring plans';
-  return chargeCount > 0 || availableCents !== 0 || holdCents > 0 ? 'money on its way' : null;
+  const { db, userId, now } = transaction;
+  const isOpenInvoice = and(
+    eq(invoices.userId, userId),
+    inArray(invoices.status, OPEN_INVOICE_STATUSES),
+  );
+  if (await db.$count(invoices, isOpenInvoice)) return 'unpaid invoices';
+  const isActiveSeries = and(
+    eq(invoiceSeries.userId, userId),
+    isNotNull(invoiceSeries.nextRunDate),
+  );
+  if (await db.$count(invoiceSeries, isActiveSeries)) return 'recurring invoices';
+  const isActivePlan = and(eq(plans.userId, userId), eq(plans.active, true));
+  if (await db.$count(plans, isActivePlan)) return 'active recurring plans';
+  const isOpenRequest = and(eq(paymentRequests.userId, userId), matchOpenRequests(now));
+  if (await db.$count(paymentRequests, isOpenRequest)) return 'open payment links';
+
+  const isPendingCharge = and(eq(charges.userId, userId), eq(charges.status, 'pending'));
+  const isMoneyInFlight =
+    (await db.$count(charges, isPendingCharge)) > 0 ||
+    (await getBalanceCents(transaction, 'available')) !== 0 ||
+    (await getBalanceCents(transaction, 'hold')) > 0;
+  return isMoneyInFlight ? 'money on its way' : null;
 }
 
 async function assertNotLastPayoutAccount(

@@ -237,3 +237,11 @@ test.for(['unknown', '%00'])('shows a 404 page for cancel token %s', async (toke
 
   expect([response.status, response.type]).toEqual([404, 'text/html']);
 });
+
+test('returns 429 for the eleventh reactivation of a plan in a day', async ({ server }) => {
+  const { owner, plan } = await createMonthlyPlan(server);
+  const reactivatePlan = () => owner.api.patch(`/plans/${plan.id}`, { active: true });
+  for (let index = 0; index < 10; index += 1) await reactivatePlan().expect(200);
+
+  expect((await reactivatePlan()).body).toMatchObject({ status: 429, code: 'rate_limited' });
+});

@@ -7,7 +7,7 @@ import {
   protectInvoice,
 } from '@dev/scenarios/protections';
 import { createStaffUser } from '@dev/scenarios/staff';
-import { createOwnerWithInvoice } from '@test/invoice-fixture';
+import { createOwnerWithInvoice } from '@test/invoices';
 import { test } from '@test/test-server';
 import { staffDecisions } from '@/modules/staff/tables';
 import { approveProtection } from './review';
@@ -94,4 +94,18 @@ describe('the guarantee on an invoice due 2027-01-31', () => {
 
     expect(protection.state).toBe('funded');
   });
+});
+
+test("names no negative amount when the guarantee's fee exceeds what is unpaid", async ({
+  server,
+}) => {
+  const { ids, getInvoice } = await createOwnerWithInvoice(server);
+  await protectInvoice(server, { ...ids, option: 'guarantee30' });
+  await createOutsidePayment(server, { ...ids, amountCents: 399_000 });
+
+  await server.moveClock('2027-03-12T15:00:00Z');
+
+  expect((await getInvoice()).timeline).toContainEqual(
+    expect.objectContaining({ kind: 'funded', detail: '$10.00 toward the $60.00 fee' }),
+  );
 });

@@ -33,6 +33,18 @@ export function calculateFunding(protection: ProtectionRow, invoice: InvoiceRow)
   return { fundedInvoiceCents, fundedCents, feeCents };
 }
 
+/** The guarantee's fixed fee can exceed the small rest of a part-paid invoice. */
+function describeFunding(amounts: {
+  fundedCents: number;
+  feeCents: number;
+  dueFeeCents: number;
+}): string {
+  const { fundedCents, feeCents, dueFeeCents } = amounts;
+  const fee = `the ${formatAmount(feeCents)} fee`;
+  if (fundedCents < dueFeeCents) return `${formatAmount(fundedCents)} toward ${fee}`;
+  return `${formatAmount(fundedCents - dueFeeCents)} after ${fee}`;
+}
+
 /** Funds an approved protection whose date has come. Returns any other protection unchanged. */
 export async function fundProtectionIfDue(
   transaction: OwnerTransaction,
@@ -63,7 +75,7 @@ export async function fundProtectionIfDue(
     },
   );
 
-  const summary = `${formatAmount(fundedCents - dueFeeCents)} after the ${formatAmount(feeCents)} fee`;
+  const summary = describeFunding({ fundedCents, feeCents, dueFeeCents });
   await addInvoiceEvent(transaction, invoice.id, 'funded', summary);
   await notifyOwner(transaction, {
     kind: 'protection',

@@ -2,7 +2,7 @@ import { describe, expect } from 'vitest';
 import { linkBank } from '@dev/scenarios/banking';
 import { createDraftInvoice, createSentInvoice } from '@dev/scenarios/invoices';
 import { createProtectionRequest } from '@dev/scenarios/protections';
-import { createOwnerWithInvoice } from '@test/invoice-fixture';
+import { createOwnerWithInvoice } from '@test/invoices';
 import { test } from '@test/test-server';
 
 describe('GET /invoices/:id/protection-offer', () => {

@@ -2,7 +2,9 @@ import { expect } from 'vitest';
 import { getAccountRef, linkBank, startTransfer } from '@dev/scenarios/banking';
 import { addPayee, payBill } from '@dev/scenarios/bills';
 import { payInvoice } from '@dev/scenarios/charges';
+import { decideDispute, reportDispute } from '@dev/scenarios/disputes';
 import { createSentInvoice } from '@dev/scenarios/invoices';
+import { createOpenDispute, createPaidInvoice } from '@test/disputes';
 import { signInStaff } from '@test/staff-client';
 import { test } from '@test/test-server';
 import { reconcileStatements } from './reconciliation';
@@ -81,6 +83,25 @@ test('credits a deposit whose event was lost', async ({ server }) => {
   await server.runUntilIdle();
 
   expect((await owner.api.get(`/accounts/${owner.accountId}`)).body.availableCents).toBe(64_000);
+});
+
+test('finds no difference for a dispute that is opened and then won', async ({ server }) => {
+  const { dispute } = await createOpenDispute(server);
+  await reconcileAt(server, '2027-01-12T06:00:00Z');
+  await decideDispute(server, { disputeId: dispute.id, outcome: 'won' });
+
+  expect(await reconcileAt(server, '2027-01-13T06:00:00Z')).toEqual([]);
+});
+
+test('debits a dispute whose event was lost', async ({ server }) => {
+  const { charge, getAvailableCents } = await createPaidInvoice(server);
+  await reportDispute(server, { chargeId: charge.id });
+  for (const event of await server.kit.listEvents()) await event.acknowledge();
+
+  await reconcileAt(server, '2027-01-12T06:00:00Z');
+  await server.runUntilIdle();
+
+  expect(await getAvailableCents()).toBe(-4_430);
 });
 
 test('reports once an operation that the provider has not confirmed for an hour', async ({

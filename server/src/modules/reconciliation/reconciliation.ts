@@ -5,6 +5,7 @@ import { defineJob } from '@/jobs/job';
 import { reportDiscrepancy } from '@/providers/discrepancies';
 import { enqueueEventProcessing } from '@/providers/events';
 import type { StatementLine } from '@/providers/provider';
+import { reportDeletedOwnerBalances } from './deleted-owners';
 import { reportStuckOperations, reportUnmatchedOperations } from './overdue-operations';
 import { describeDifference, loadBookedMovements } from './statement-lines';
 import { matchedOperations, reconciledStatements } from './tables';
@@ -30,8 +31,9 @@ async function compareLines(
       { key: detail, kind: 'statement', userId: booked?.userId, detail },
     );
     // The usual cause is a lost event, which processing the line as an event repairs.
-    if (booked || line.type === 'deposit')
+    if (booked || line.type !== 'operation') {
       await enqueueEventProcessing(db, { id: detail, type: line.type, ref: line.ref });
+    }
   }
 
   const matchedRows = lines
@@ -70,10 +72,11 @@ async function reconcileProvider(
   }
 }
 
-/** Sends differences from the providers' statements, and stuck operations, to the staff queue. */
+/** Sends statement differences, stuck operations and deleted owners' balances to the staff queue. */
 export async function reconcileStatements(dependencies: Dependencies): Promise<void> {
   // First, because operations get stuck when a provider is down, and then its statement fails too.
   await reportStuckOperations(dependencies);
+  await reportDeletedOwnerBalances(dependencies);
   for (const provider of STATEMENT_PROVIDERS) await reconcileProvider(dependencies, provider);
   await reportUnmatchedOperations(dependencies);
 }

@@ -4,6 +4,7 @@ import type { Database } from '@/db/database';
 import { postings } from '@/journal/tables';
 import { billPayments } from '@/modules/bills/tables';
 import { charges, refunds } from '@/modules/charges/tables';
+import { disputes } from '@/modules/disputes/tables';
 import { getDepositEntryKey } from '@/modules/goals/deposits';
 import { transfers } from '@/modules/transfers/tables';
 import type { StatementLine } from '@/providers/provider';
@@ -51,6 +52,15 @@ async function listBookedDeposits(db: Database, depositRefs: string[]): Promise<
   }));
 }
 
+async function listBookedDisputes(db: Database, disputeRefs: string[]): Promise<BookedMovement[]> {
+  const { providerRef, userId, amountCents, status } = disputes;
+  const rows = await db
+    .select({ ref: providerRef, userId, amountCents, status })
+    .from(disputes)
+    .where(inArray(providerRef, disputeRefs));
+  return rows.map((row) => ({ ...row, status: row.status === 'won' ? 'returned' : 'succeeded' }));
+}
+
 /** Returns our records of the movements in `lines`, by reference. */
 export async function loadBookedMovements(
   db: Database,
@@ -61,6 +71,7 @@ export async function loadBookedMovements(
   const movements = [
     ...(await listBookedOperations(db, listRefs('operation'))),
     ...(await listBookedDeposits(db, listRefs('deposit'))),
+    ...(await listBookedDisputes(db, listRefs('dispute'))),
   ];
   return new Map(movements.map((movement) => [movement.ref, movement]));
 }

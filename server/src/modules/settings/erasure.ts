@@ -1,4 +1,4 @@
-import { and, eq, isNotNull, sql } from 'drizzle-orm';
+import { and, eq, isNotNull, isNull, sql } from 'drizzle-orm';
 import type { OwnerTransaction } from '@/journal/owner-transaction';
 import { idempotencyKeys } from '@/journal/tables';
 import { listAccounts, updateAccount } from '@/modules/accounts/accounts';
@@ -14,6 +14,7 @@ import { closeLinkedAccount } from '@/modules/linked-banks/removal';
 import { bankLinkSessions } from '@/modules/linked-banks/tables';
 import { notificationPreferences, notifications } from '@/modules/notifications/tables';
 import { planRuns, plans } from '@/modules/plans/tables';
+import { protections } from '@/modules/protections/tables';
 import { staffSessions } from '@/modules/staff/tables';
 import { logos, sessions, signInCodes, users } from '@/modules/users/tables';
 import { retainedIdentities } from './tables';
@@ -79,9 +80,27 @@ async function eraseInvoicing({ db, userId, now }: OwnerTransaction): Promise<vo
       nextReminderDate: null,
     })
     .where(eq(invoices.userId, userId));
+  // A returned payment would otherwise reopen a closed guarantee, which then funds a closed account.
+  await db
+    .update(protections)
+    .set({ endedAt: now })
+    .where(
+      and(
+        eq(protections.userId, userId),
+        eq(protections.state, 'closed'),
+        isNull(protections.endedAt),
+      ),
+    );
   await db
     .update(clients)
-    .set({ name: ERASED_NAME, email, address: null, vaultCustomerRef: null, removedAt: now })
+    .set({
+      name: ERASED_NAME,
+      email,
+      searchText: '',
+      address: null,
+      vaultCustomerRef: null,
+      removedAt: now,
+    })
     .where(eq(clients.userId, userId));
 }
 

@@ -24,7 +24,7 @@ function parseSignInCode(text: string): string | null {
   return /^\d{6}$/.exec(removeSeparators(text))?.[0] ?? null;
 }
 
-export const signInCodeField = createParsedField(parseSignInCode, 'Enter the six-digit code.');
+const signInCodeField = createParsedField(parseSignInCode, 'Enter the six-digit code.');
 export const phoneField = createParsedField(
   parsePhoneNumber,
   'Enter a 10-digit U.S. phone number.',

@@ -4,9 +4,10 @@ import supertest from 'supertest';
 import { expect } from 'vitest';
 import { payInvoice } from '@dev/scenarios/charges';
 import { createSentInvoice } from '@dev/scenarios/invoices';
-import { getAvailableCents, openPayPage, submitPayPage } from '@test/charge-fixtures';
+import { getAvailableCents, openPayPage, submitPayPage } from '@test/charges';
 import { searchDatabase } from '@test/search-database';
 import { test } from '@test/test-server';
+import { saveLogo } from '@/modules/settings/profile';
 
 /** The invoice is for $1,000.00, unless `options` says otherwise. */
 async function createOwnerWithInvoice(server, options = {}) {
@@ -209,3 +210,14 @@ for (const [fieldSet, values] of [
     expect(server.logLines.join()).not.toMatch(new RegExp(`${values.number}|${pathname}`));
   });
 }
+
+test("shows the owner's logo, served under the pay link", async ({ server }) => {
+  const { userId, link } = await createOwnerWithInvoice(server);
+  const logo = { fileName: 'logo.png', contentType: 'image/png', content: Buffer.from('logo') };
+  await saveLogo(server.dependencies, userId, logo);
+
+  const { text } = await openPayPage(server, link);
+
+  expect(text).toContain(`src="${new URL(link).pathname}/logo"`);
+  expect((await openPayPage(server, `${link}/logo`)).body).toEqual(Buffer.from('logo'));
+});

@@ -1,5 +1,5 @@
 import { expect } from 'vitest';
-import { createOwnerWithClient, openPayPage, submitPayPage } from '@test/charge-fixtures';
+import { createOwnerWithClient, openPayPage, submitPayPage } from '@test/charges';
 import { test } from '@test/test-server';
 
 async function createOwnerWithRequest(server, input) {

@@ -32,6 +32,14 @@ const KIND_DESCRIPTIONS = {
     title: 'Stuck operation',
     advice: 'A call to a partner has no final answer. Ask them whether it went through.',
   },
+  excess_reversal: {
+    title: 'Taken back twice',
+    advice: "A client got back more than they paid. Ask the processor to recover the owner's loss.",
+  },
+  deleted_owner: {
+    title: 'Balance after deletion',
+    advice: 'Money moved after this owner left. Pay it out, collect it or write it off.',
+  },
 };
 
 function DiscrepancyCard({ discrepancy, owner }: OpenDiscrepancy): ReactElement {
@@ -39,6 +47,7 @@ function DiscrepancyCard({ discrepancy, owner }: OpenDiscrepancy): ReactElement 
   const action = `/staff/reconciliation/${discrepancy.id}/resolve`;
   return (
     <QueueCard
+      isAlert
       title={title}
       subtitle={
         <>
@@ -53,7 +62,10 @@ function DiscrepancyCard({ discrepancy, owner }: OpenDiscrepancy): ReactElement 
       }
     >
       <p>{advice}</p>
-      <samp>{discrepancy.detail}</samp>
+      <details>
+        <summary>Technical details</summary>
+        <samp>{discrepancy.detail}</samp>
+      </details>
       <DecisionForm
         hint="Required. Say what you found and did."
         choices={[{ label: 'Mark resolved', action, requiresReason: true }]}

@@ -1,6 +1,6 @@
 import { describe, expect } from 'vitest';
 import { createProtectionRequest, protectInvoice } from '@dev/scenarios/protections';
-import { createOwnerWithInvoice } from '@test/invoice-fixture';
+import { createOwnerWithInvoice } from '@test/invoices';
 import { signInStaff } from '@test/staff-client';
 import { test } from '@test/test-server';
 
