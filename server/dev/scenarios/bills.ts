@@ -3,7 +3,7 @@ import { Problem, requireFound } from '@/http/problem';
 import { runOwnerTransaction } from '@/journal/owner-transaction';
 import { createPayee } from '@/modules/bills/payees';
 import { completeBillPayment, createBillPayment } from '@/modules/bills/payments';
-import type { BillPayment, Payee } from '@/modules/bills/schemas';
+import type { BillPayment, BillPaymentInput, Payee } from '@/modules/bills/schemas';
 import { searchBillers } from '@/modules/bills/search';
 import { providerOperations } from '@/providers/tables';
 import { runUntilIdle, type Sandbox } from '../sandbox';
@@ -29,7 +29,7 @@ export async function addPayee(
 /** Pays today, or schedules the payment when `sendOn` is later. */
 export async function payBill(
   { dependencies }: Sandbox,
-  { userId, ...input }: { userId: string; payeeId: string; amountCents: number; sendOn?: string },
+  { userId, ...input }: { userId: string; sendOn?: string } & Omit<BillPaymentInput, 'sendOn'>,
 ): Promise<BillPayment> {
   const outcome = await runOwnerTransaction(dependencies, userId, (transaction) =>
     createBillPayment(transaction, { ...input, sendOn: input.sendOn ?? transaction.today }),

@@ -2,7 +2,6 @@ import { randomUUID } from 'node:crypto';
 import { addDays } from '@/dates';
 import { getBalanceCents } from '@/journal/balances';
 import { getGoal } from '@/modules/goals/goals';
-import { withdrawFromGoal } from '@/modules/goals/manual-movements';
 import { getNextEstimatedTaxDate } from '@/modules/goals/tax-dates';
 import type { Transfer } from '@/modules/transfers/schemas';
 import { getAccountRef, rejectTransfer, startTransfer } from '../scenarios/banking';
@@ -90,7 +89,7 @@ async function scheduleBills({ sandbox, timeline, userId }: DemoOwner): Promise<
   const coworking = await addPayee(sandbox, {
     userId,
     billerName: 'Común Coworking',
-    accountAtBiller: 'CC20931',
+    accountAtBiller: 'CC2093148',
   });
   const insurance = await addPayee(sandbox, {
     userId,
@@ -127,9 +126,7 @@ async function scheduleTaxPayments(owner: DemoOwner): Promise<void> {
 
   async function payTaxFromGoal(): Promise<void> {
     const { balanceCents } = await runAsOwner((transaction) => getGoal(transaction, goalId));
-    const amountCents = roundDownCents(balanceCents);
-    await runAsOwner((transaction) => withdrawFromGoal(transaction, { goalId, amountCents }));
-    await payBill(sandbox, { userId, payeeId, amountCents });
+    await payBill(sandbox, { userId, payeeId, goalId, amountCents: roundDownCents(balanceCents) });
   }
 
   // The goal is still empty in the first month.
