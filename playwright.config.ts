@@ -8,6 +8,9 @@ const chromiumPath =
     .map((name) => which.sync(name, { nothrow: true }))
     .find(Boolean);
 
+// Only the screenshots show the demo owner.
+const SEED = process.argv.includes('--project=e2e') ? 'off' : 'on';
+
 export default defineConfig({
   testDir: './e2e',
   // The tests share one server and its business clock.
@@ -38,7 +41,7 @@ export default defineConfig({
         {
           command: 'npx tsx dev/drop-database.ts && npx tsx dev/main.ts',
           cwd: 'server',
-          env: { PORT: String(API_PORT), PUBLIC_HOST: '127.0.0.1', DATABASE_URL },
+          env: { PORT: String(API_PORT), PUBLIC_HOST: '127.0.0.1', DATABASE_URL, SEED },
           url: `http://127.0.0.1:${API_PORT}/health`,
           timeout: 300_000,
         },
