@@ -2,6 +2,7 @@ import moment from 'moment';
 import { i18n } from './i18n';
 
 const DATE_FORMAT = 'YYYY-MM-DD';
+const NEARBY_MONTH_COUNT = 6;
 
 /** Reads the phone's own calendar fields, so that an evening pick is not UTC's next day. */
 export function formatCalendarDate(date: Date): string {
@@ -27,10 +28,12 @@ export function countDaysBetween(startDate: string, endDate: string): number {
   return moment.utc(endDate).diff(moment.utc(startDate), 'days');
 }
 
-/** Formats a date or an instant as "Jan 8", with the year when it is not this year. */
+/** Formats a date or an instant as "Jan 8", with the year when it is distant and not this year. */
 export function formatShortDate(dateOrInstant: string): string {
   const value = moment(dateOrInstant);
-  return value.format(value.isSame(moment(), 'year') ? 'MMM D' : 'MMM D, YYYY');
+  const isYearObvious =
+    value.isSame(moment(), 'year') || Math.abs(value.diff(moment(), 'months')) < NEARBY_MONTH_COUNT;
+  return value.format(isYearObvious ? 'MMM D' : 'MMM D, YYYY');
 }
 
 /** "January 8, 2027". */

@@ -1,3 +1,4 @@
+import { unescape } from 'node:querystring';
 import type { Request, Response } from 'express';
 import { fileTypeFromBuffer } from 'file-type';
 import multer, { MulterError } from 'multer';
@@ -66,7 +67,8 @@ export async function readUpload(request: Request, rules: UploadRules): Promise<
       field: 'file',
     });
   }
-  const baseName = file.originalname.replace(/\.\w{1,5}$|\p{Control}/gu, '');
+  // React Native's FormData percent-encodes the name.
+  const baseName = unescape(file.originalname).replace(/\.\w{1,5}$|[\p{Control}/\\]/gu, '');
   const fileName = `${baseName.slice(0, MAXIMUM_FILE_NAME_LENGTH) || 'file'}.${detectedType.ext}`;
   return { fileName, contentType, content: file.buffer };
 }

@@ -37,6 +37,14 @@ test('returns an uploaded file byte for byte', async ({ server }) => {
   expect([download.type, download.body]).toEqual(['image/png', PNG_BYTES]);
 });
 
+test('decodes a file name that the phone percent-encoded', async ({ server }) => {
+  const { uploadFile } = await createOpenDispute(server);
+
+  const { body: dispute } = await uploadFile('Signed%20contract.png').expect(201);
+
+  expect(listFileNames(dispute)[3]).toBe('Signed contract.png');
+});
+
 test('refuses a .jpg that holds other bytes and keeps the other evidence', async ({ server }) => {
   const { path, getJson, uploadFile } = await createOpenDispute(server);
   await uploadFile('contract.png');
