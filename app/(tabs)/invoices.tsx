@@ -18,6 +18,7 @@ import { Skeleton } from '@/components/ui/skeleton';
 import { useLocalDraftCount } from '@/hooks/invoice-editor/use-local-drafts';
 import { useInvoiceList } from '@/hooks/invoices/use-invoice-list';
 import { useToday } from '@/hooks/use-current-user';
+import { useRefetchOnFocus } from '@/hooks/use-refetch-on-focus';
 import type { InvoiceStatus, InvoiceSummary } from '@/lib/api/generated';
 import { getInvoiceSummaryOptions } from '@/lib/api/generated/@tanstack/react-query.gen';
 
@@ -56,6 +57,8 @@ export default function InvoicesScreen(): ReactElement {
   const counts = summary && { ...summary.counts, draft: summary.counts.draft + localDraftCount };
   const status = selectTab(useLocalSearchParams<{ status?: string }>().status, counts);
   const listQuery = useInvoiceList({ status });
+  useRefetchOnFocus(summaryQuery);
+  useRefetchOnFocus(listQuery);
 
   const hasNoInvoices = counts !== undefined && Object.values(counts).every((count) => count === 0);
   const newInvoiceAction = { label: t('invoices.newInvoice'), onPress: openNewInvoice };

@@ -15,6 +15,7 @@ import { QuickActions } from '@/components/ui/quick-actions';
 import { ScreenFrame } from '@/components/ui/screen';
 import { Skeleton } from '@/components/ui/skeleton';
 import { usePagedQuery } from '@/hooks/use-paged-query';
+import { useRefetchOnFocus } from '@/hooks/use-refetch-on-focus';
 import {
   getChargeSummaryOptions,
   listChargesInfiniteOptions,
@@ -33,6 +34,8 @@ export default function PaymentsScreen(): ReactElement {
   const [filter, setFilter] = useState<ChargeFilter>({});
   const summary = useQuery(getChargeSummaryOptions());
   const charges = usePagedQuery(listChargesInfiniteOptions({ query: filter }));
+  useRefetchOnFocus(summary);
+  useRefetchOnFocus(charges);
   const isFiltered = Boolean(filter.status ?? filter.method);
   const hasNoCharges = !isFiltered && charges.data?.pages[0]?.items.length === 0;
 
@@ -44,12 +47,6 @@ export default function PaymentsScreen(): ReactElement {
       <QuickActions
         actions={[
           {
-            icon: 'contactless',
-            label: t('charges.tab.charge'),
-            isDisabled: isOffline,
-            onPress: openChargeScreen,
-          },
-          {
             icon: 'autorenew',
             label: t('charges.tab.plans'),
             onPress: () => router.push('/plans'),
@@ -60,6 +57,7 @@ export default function PaymentsScreen(): ReactElement {
             isDisabled: isOffline,
             onPress: () => router.push('/charges/save-method'),
           },
+          { icon: 'people', label: t('clients.title'), onPress: () => router.push('/clients') },
         ]}
       />
       <OpenPaymentLinks />

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card, Divider } from '@/components/ui/card';
 import { SummaryRow } from '@/components/ui/summary-row';
+import { Text } from '@/components/ui/text';
 import type { Charge } from '@/lib/api/generated';
 import { formatAmount } from '@/shared/amounts';
 
@@ -45,7 +46,12 @@ export function ChargeAmounts({ charge }: { charge: Charge }): ReactElement | nu
         <SummaryRow label={t('charges.amounts.repaid')} value={formatAmount(-repaidCents)} />
       )}
       <Divider />
-      <SummaryRow isTotal label={t('charges.amounts.net')} value={formatAmount(netCents)} />
+      <SummaryRow isTotal label={t('charges.amounts.received')} value={formatAmount(netCents)} />
+      {repaidCents > 0 && (
+        <Text variant="caption" color="muted">
+          {t('charges.amounts.repaidNote')}
+        </Text>
+      )}
     </Card>
   );
 }

@@ -1,9 +1,7 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AmountHero } from '@/components/ui/amount-hero';
 import { AmountText } from '@/components/ui/amount-text';
-import { Avatar } from '@/components/ui/avatar';
 import { Card, ListGroup } from '@/components/ui/card';
 import { IconDisc } from '@/components/ui/icon';
 import { ListRow } from '@/components/ui/list-row';
@@ -13,9 +11,9 @@ import { SummaryRow } from '@/components/ui/summary-row';
 import { isAwaitingAnswer } from '@/hooks/charges/use-charge';
 import type { ChargeDetail as ChargeRecord } from '@/lib/api/generated';
 import { formatDateTime } from '@/lib/dates';
-import { openRecord } from '@/lib/navigation';
 import { ChargeAmounts } from './charge-amounts';
 import { ChargeBadge } from './charge-badge';
+import { RelatedRecords } from './related-records';
 
 interface ChargeProps {
   charge: ChargeRecord;
@@ -70,44 +68,6 @@ function Refunds({ charge }: ChargeProps): ReactElement {
   );
 }
 
-function RelatedRecords({ charge }: ChargeProps): ReactElement {
-  const { t } = useTranslation();
-  const { disputeId, invoiceId, invoiceNumber, planId } = charge;
-  return (
-    <ListGroup>
-      {disputeId && (
-        <ListRow
-          leading={<IconDisc name="gavel" tone="warning" />}
-          title={t('charges.detail.dispute')}
-          subtitle={t('charges.detail.disputeHint')}
-          onPress={() => openRecord({ type: 'dispute', id: disputeId })}
-        />
-      )}
-      {invoiceId && invoiceNumber && (
-        <ListRow
-          leading={<IconDisc name="receipt-long" />}
-          title={invoiceNumber}
-          subtitle={t('charges.detail.invoice')}
-          onPress={() => openRecord({ type: 'invoice', id: invoiceId })}
-        />
-      )}
-      {planId && (
-        <ListRow
-          leading={<IconDisc name="autorenew" />}
-          title={t('charges.detail.plan')}
-          onPress={() => openRecord({ type: 'plan', id: planId })}
-        />
-      )}
-      <ListRow
-        leading={<Avatar name={charge.clientName} />}
-        title={charge.clientName}
-        subtitle={t('charges.detail.client')}
-        onPress={() => router.push(`/clients/${charge.clientId}`)}
-      />
-    </ListGroup>
-  );
-}
-
 export function ChargeDetail({ charge }: ChargeProps): ReactElement {
   const { t } = useTranslation();
   return (
@@ -135,7 +95,7 @@ export function ChargeDetail({ charge }: ChargeProps): ReactElement {
           />
         )}
       </Card>
-      <RelatedRecords charge={charge} />
+      <RelatedRecords record={charge} />
     </>
   );
 }

@@ -4,11 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { EmptyState } from '@/components/ui/empty-state';
+import { FallbackScreen } from '@/components/ui/fallback-screen';
 import { StackHeader } from '@/components/ui/header';
-import { QueryFallback } from '@/components/ui/query-status';
 import { Receipt } from '@/components/ui/receipt';
 import { Screen } from '@/components/ui/screen';
-import { DetailSkeleton } from '@/components/ui/skeleton';
 import { SummaryRow } from '@/components/ui/summary-row';
 import { isAwaitingAnswer, useCharge } from '@/hooks/charges/use-charge';
 import type { Charge, Plan } from '@/lib/api/generated';
@@ -61,11 +60,7 @@ export function ChargeResult({
   };
 
   if (!charge) {
-    return (
-      <Screen header={<StackHeader leading="close" />}>
-        <QueryFallback query={query} skeleton={<DetailSkeleton />} />
-      </Screen>
-    );
+    return <FallbackScreen header={<StackHeader leading="close" />} query={query} />;
   }
   if (isAwaitingAnswer(charge))
     return <UnsettledResult body={t('charges.detail.cardPending')} action={viewAction} />;

@@ -11,16 +11,17 @@ import { StackHeader } from '@/components/ui/header';
 import { MoneyButton } from '@/components/ui/money-button';
 import { Notice } from '@/components/ui/notice';
 import { QueryScreen } from '@/components/ui/query-screen';
+import { SectionHeader } from '@/components/ui/section-header';
 import { SummaryRow } from '@/components/ui/summary-row';
 import { Text } from '@/components/ui/text';
 import type { MoneyActionState } from '@/hooks/use-money-action';
 import { getProblem } from '@/lib/api/errors';
 import type { ChargeMethod, ChargeQuote } from '@/lib/api/generated';
 import { getChargeQuoteOptions } from '@/lib/api/generated/@tanstack/react-query.gen';
+import type { ChargeChannel, ChargeDraft } from '@/lib/charges/charge-draft';
 import { formatShortDate } from '@/lib/dates';
 import { useDeviceServices } from '@/lib/device/services';
 import { formatAmount } from '@/shared/amounts';
-import type { ChargeChannel, ChargeDraft } from './charge-draft';
 
 interface ChoiceProps {
   draft: ChargeDraft;
@@ -47,7 +48,7 @@ function ChannelOptions({
           {...bindOption('saved')}
           icon={savedMethod.method === 'bank' ? 'account-balance' : 'credit-card'}
           title={savedMethod.label}
-          subtitle={t('charges.review.saved.subtitle', {
+          subtitle={t('charges.review.savedOn', {
             date: formatShortDate(savedMethod.consentedAt),
           })}
         />
@@ -173,6 +174,7 @@ export function ChargeReview({
             caption={describeSchedule()}
           />
           <FeeCard {...{ draft, quote, channel }} />
+          <SectionHeader title={t('charges.review.channels')} />
           <ChannelOptions {...{ draft, quote, channel }} onSelect={setSelectedChannel} />
         </>
       )}

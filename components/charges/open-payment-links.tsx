@@ -25,7 +25,10 @@ export function OpenPaymentLinks(): ReactElement | null {
             key={id}
             leading={<IconDisc name="link" />}
             title={clientName}
-            subtitle={`${amountCents ? t(`charges.interval.${interval ?? 'once'}`) : t('charges.link.saveOnly')} · ${formatDay(createdAt)}`}
+            subtitle={[
+              t(amountCents ? `charges.interval.${interval ?? 'once'}` : 'charges.link.saveOnly'),
+              formatDay(createdAt),
+            ].join(' · ')}
             trailing={amountCents ? <AmountText amountCents={amountCents} /> : undefined}
             onPress={() => router.push(`/charges/links/${id}`)}
           />

@@ -1,5 +1,5 @@
-import { useMutation, useQuery } from '@tanstack/react-query';
-import { useEffect, useState, type ReactElement } from 'react';
+import { useQuery } from '@tanstack/react-query';
+import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AmountHero } from '@/components/ui/amount-hero';
 import { Badge } from '@/components/ui/badge';
@@ -13,11 +13,9 @@ import { QuickActions } from '@/components/ui/quick-actions';
 import { Receipt } from '@/components/ui/receipt';
 import { Timeline, type TimelineStep } from '@/components/ui/timeline';
 import { POLL_INTERVAL_MS } from '@/hooks/charges/use-charge';
-import type { PaymentRequest } from '@/lib/api/generated';
-import {
-  cancelPaymentRequestMutation,
-  getPaymentRequestOptions,
-} from '@/lib/api/generated/@tanstack/react-query.gen';
+import { useConfirmation } from '@/hooks/use-confirmation';
+import { cancelPaymentRequest, type PaymentRequest } from '@/lib/api/generated';
+import { getPaymentRequestOptions } from '@/lib/api/generated/@tanstack/react-query.gen';
 import { queryClient } from '@/lib/api/query-client';
 import { formatDateTime, formatLongDate } from '@/lib/dates';
 import { useDeviceServices } from '@/lib/device/services';
@@ -99,28 +97,20 @@ function OpenLink({ request }: RequestProps): ReactElement {
 
 function CancelLinkButton({ request }: RequestProps): ReactElement {
   const { t } = useTranslation();
-  const [isConfirming, setIsConfirming] = useState(false);
-  const cancellation = useMutation({
-    ...cancelPaymentRequestMutation(),
-    onSuccess: () => setIsConfirming(false),
+  const cancellation = useConfirmation({
+    sendRequest: () => cancelPaymentRequest({ path: { id: request.id } }),
+    onSuccess: () => showToast(t('charges.link.cancelDone')),
   });
   return (
     <>
-      <Button
-        variant="plain"
-        label={t('charges.link.cancel')}
-        onPress={() => setIsConfirming(true)}
-      />
+      <Button variant="plain" label={t('charges.link.cancel')} onPress={cancellation.openSheet} />
       <ConfirmSheet
-        isOpen={isConfirming}
+        {...cancellation.sheetProps}
         isDestructive
         title={t('charges.link.cancelTitle')}
         body={t('charges.link.cancelBody', { name: request.clientName })}
         confirmLabel={t('charges.link.cancel')}
         cancelLabel={t('charges.link.keep')}
-        request={cancellation}
-        onConfirm={() => cancellation.mutate({ path: { id: request.id } })}
-        onClose={() => setIsConfirming(false)}
       />
     </>
   );

@@ -4,12 +4,13 @@ import { AmountHero } from '@/components/ui/amount-hero';
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { StackHeader } from '@/components/ui/header';
+import { IconButton } from '@/components/ui/icon-button';
 import { Notice } from '@/components/ui/notice';
 import { Screen } from '@/components/ui/screen';
 import type { MoneyActionState } from '@/hooks/use-money-action';
 import { getErrorMessage } from '@/lib/api/errors';
+import type { ChargeDraft } from '@/lib/charges/charge-draft';
 import type { CardReadResult, Reader } from '@/lib/device/reader';
-import type { ChargeDraft } from './charge-draft';
 import { ReaderPairing } from './reader-pairing';
 
 interface ReaderPaymentProps {
@@ -68,7 +69,10 @@ export function ReaderPayment({
   const { t } = useTranslation();
   const [device, setDevice] = useState(() => reader.getConnectedDevice());
   const [readResult, setReadResult] = useState<CardReadResult | null>(null);
-  const retryAction = { label: t('charges.reader.tryAgain'), onPress: () => setReadResult(null) };
+  const failureReason = action.error ? getErrorMessage(action.error) : declineReason;
+  const canRetry =
+    readResult?.status === 'unreadable' ||
+    (readResult?.status === 'read' && failureReason !== null);
 
   function handleReadResult(result: CardReadResult): void {
     setReadResult(result);
@@ -91,7 +95,6 @@ export function ReaderPayment({
           tone="warning"
           title={t('charges.reader.unreadableTitle')}
           body={t('charges.reader.unreadableBody')}
-          action={retryAction}
         />
       );
     }
@@ -105,7 +108,6 @@ export function ReaderPayment({
         />
       );
     }
-    const failureReason = action.error ? getErrorMessage(action.error) : declineReason;
     if (failureReason) {
       return (
         <EmptyState
@@ -113,7 +115,6 @@ export function ReaderPayment({
           tone="error"
           title={t('charges.review.declined')}
           body={failureReason}
-          action={retryAction}
         />
       );
     }
@@ -132,16 +133,31 @@ export function ReaderPayment({
     );
   }
 
+  const header = (
+    <StackHeader title={t('charges.reader.title')}>
+      {device && !action.isPending && (
+        <IconButton
+          icon="bluetooth-disabled"
+          label={t('charges.reader.disconnect')}
+          onPress={disconnectReader}
+        />
+      )}
+    </StackHeader>
+  );
   const footer = !action.isPending && (
     <>
-      <Button variant="secondary" label={t('charges.reader.otherWay')} onPress={onCancel} />
-      {device && (
-        <Button variant="plain" label={t('charges.reader.disconnect')} onPress={disconnectReader} />
+      {canRetry && (
+        <Button label={t('charges.reader.tryAgain')} onPress={() => setReadResult(null)} />
       )}
+      <Button
+        variant={canRetry ? 'plain' : 'secondary'}
+        label={t('charges.reader.otherWay')}
+        onPress={onCancel}
+      />
     </>
   );
   return (
-    <Screen header={<StackHeader title={t('charges.reader.title')} />} footer={footer}>
+    <Screen header={header} footer={footer}>
       {device ? (
         <>
           <AmountHero

@@ -1,6 +1,5 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AmountHero } from '@/components/ui/amount-hero';
 import { Avatar } from '@/components/ui/avatar';
 import { Card, Divider, ListGroup } from '@/components/ui/card';
 import { EmptyState } from '@/components/ui/empty-state';
@@ -10,57 +9,60 @@ import { ListRow } from '@/components/ui/list-row';
 import { MoneyButton } from '@/components/ui/money-button';
 import { Notice } from '@/components/ui/notice';
 import { Receipt } from '@/components/ui/receipt';
+import { ReviewScreen } from '@/components/ui/review-screen';
 import { Screen } from '@/components/ui/screen';
 import { SummaryRow } from '@/components/ui/summary-row';
 import { useAppForm } from '@/hooks/use-app-form';
-import { useBackStep } from '@/hooks/use-back-step';
 import { useMoneyAction } from '@/hooks/use-money-action';
+import { useReviewStep } from '@/hooks/use-review-step';
 import type { ChargeDetail } from '@/lib/api/generated';
 import { createAmountValidator, readAmountCents } from '@/lib/validation';
 import { formatAmount, formatAmountInput, prorateCents } from '@/shared/amounts';
 import { CURRENCIES } from '@/shared/currencies';
 
-function RefundEffects({ charge: { invoiceNumber } }: { charge: ChargeDetail }): ReactElement {
-  const { t } = useTranslation();
-  return (
-    <Notice
-      body={
-        invoiceNumber
-          ? t('charges.refund.invoiceNotice', { number: invoiceNumber })
-          : t('charges.refund.feeNotice')
-      }
-    />
-  );
-}
-
-function RefundReview({
+function RefundSummary({
   charge,
   amountCents,
-  onEdit,
 }: {
   charge: ChargeDetail;
   amountCents: number;
-  onEdit(): void;
 }): ReactElement {
   const { t } = useTranslation();
-  const { id, clientName: name, methodLabel, currency } = charge;
+  const debitCents = prorateCents(charge.grossUsdCents ?? 0, amountCents, charge.amountCents);
+  return (
+    <Card>
+      <SummaryRow label={t('charges.refund.to')} value={charge.methodLabel} />
+      <SummaryRow label={t('charges.refund.arrives')} value={t('charges.refund.arrivesValue')} />
+      <SummaryRow label={t('charges.refund.fee')} value={t('charges.refund.free')} />
+      <Divider />
+      <SummaryRow isTotal label={t('charges.refund.youPay')} value={formatAmount(debitCents)} />
+    </Card>
+  );
+}
+
+/** Amount, review and receipt of a whole or partial refund. */
+export function RefundFlow({ charge }: { charge: ChargeDetail }): ReactElement {
+  const { t } = useTranslation();
+  const { id, clientName: name, currency, invoiceNumber, refundableCents } = charge;
+  const form = useAppForm({ amount: formatAmountInput(refundableCents, currency) });
   const refunding = useMoneyAction('createRefund');
+  // A declined refund moved no money, so it can be edited and sent again.
   const failureReason = refunding.result?.failureReason;
   const acceptedRefund = failureReason ? undefined : refunding.result;
-  const amount = formatAmount(amountCents, currency);
-  useBackStep(!refunding.isPending && !acceptedRefund, onEdit);
+  const review = useReviewStep(form.formState.isDirty, { ...refunding, result: acceptedRefund });
 
-  if (acceptedRefund) {
-    return (
-      <Receipt
-        title={t(
-          acceptedRefund.status === 'pending' ? 'charges.refund.pending' : 'charges.refund.sent',
-        )}
-        body={t('charges.refund.sentBody', { name, method: methodLabel })}
-        amountCents={amountCents}
-        currency={currency}
-      />
-    );
+  const amountCents = readAmountCents(form.getValues('amount'), currency) ?? 0;
+  const amount = formatAmount(amountCents, currency);
+  const limit = formatAmount(refundableCents, currency);
+  const note = invoiceNumber
+    ? t('charges.refund.invoiceNotice', { number: invoiceNumber })
+    : t('charges.refund.feeNotice');
+
+  function validateAmount(text: string): string | undefined {
+    const exceedsLimit = (readAmountCents(text, currency) ?? 0) > refundableCents;
+    return exceedsLimit
+      ? t('charges.refund.exceeds', { amount: limit })
+      : createAmountValidator({ currency })(text);
   }
 
   function submitRefund(): void {
@@ -70,65 +72,37 @@ function RefundReview({
     });
   }
 
-  const footer = (
-    <>
-      {failureReason ? <Notice tone="error" body={failureReason} /> : null}
-      <MoneyButton
-        action={refunding}
-        label={t('charges.refund.action', { amount })}
-        onPress={submitRefund}
-      />
-    </>
-  );
-  return (
-    <Screen header={<StackHeader title={t('charges.review.title')} />} footer={footer}>
-      <AmountHero
+  if (acceptedRefund) {
+    return (
+      <Receipt
+        title={t(`charges.refund.${acceptedRefund.status === 'pending' ? 'pending' : 'sent'}`)}
+        amountCents={amountCents}
+        currency={currency}
+      >
+        <RefundSummary charge={charge} amountCents={amountCents} />
+      </Receipt>
+    );
+  }
+  if (review.isOpen) {
+    return (
+      <ReviewScreen
+        review={review}
+        title={t('charges.refund.review')}
         label={t('charges.refund.label', { name })}
         amountCents={amountCents}
         currency={currency}
-      />
-      <Card>
-        <SummaryRow label={t('charges.refund.to')} value={methodLabel} />
-        <SummaryRow label={t('charges.refund.arrives')} value={t('charges.refund.arrivesValue')} />
-        <SummaryRow label={t('charges.refund.fee')} value={t('charges.refund.free')} />
-        <Divider />
-        <SummaryRow
-          isTotal
-          label={t('charges.refund.youPay')}
-          value={formatAmount(
-            prorateCents(charge.grossUsdCents ?? 0, amountCents, charge.amountCents),
-          )}
-        />
-      </Card>
-      <RefundEffects charge={charge} />
-    </Screen>
-  );
-}
-
-/** Amount, review and receipt of a whole or partial refund. */
-export function RefundFlow({ charge }: { charge: ChargeDetail }): ReactElement {
-  const { t } = useTranslation();
-  const { currency, refundableCents } = charge;
-  const form = useAppForm({ amount: formatAmountInput(refundableCents, currency) });
-  const [reviewedCents, setReviewedCents] = useState<number | null>(null);
-  const limit = formatAmount(refundableCents, currency);
-  const header = <StackHeader title={t('charges.refund.title')} leading="close" />;
-
-  function validateAmount(text: string): string | undefined {
-    const exceedsLimit = (readAmountCents(text, currency) ?? 0) > refundableCents;
-    return exceedsLimit
-      ? t('charges.refund.exceeds', { amount: limit })
-      : createAmountValidator({ currency })(text);
+        note={note}
+        confirmLabel={t('charges.refund.action', { amount })}
+        action={refunding}
+        onConfirm={submitRefund}
+      >
+        {failureReason ? <Notice tone="error" body={failureReason} /> : null}
+        <RefundSummary charge={charge} amountCents={amountCents} />
+      </ReviewScreen>
+    );
   }
 
-  if (reviewedCents !== null)
-    return (
-      <RefundReview
-        charge={charge}
-        amountCents={reviewedCents}
-        onEdit={() => setReviewedCents(null)}
-      />
-    );
+  const header = <StackHeader title={t('charges.refund.title')} leading="close" />;
   if (refundableCents === 0) {
     return (
       <Screen header={header}>
@@ -138,17 +112,19 @@ export function RefundFlow({ charge }: { charge: ChargeDetail }): ReactElement {
           title={t('charges.refund.unavailableTitle')}
           body={t('charges.refund.unavailableBody')}
         />
+        {review.discardSheet}
       </Screen>
     );
   }
-
-  const reviewRefund = form.handleSubmit(({ amount }) =>
-    setReviewedCents(readAmountCents(amount, currency)),
-  );
   return (
     <Screen
       header={header}
-      footer={<MoneyButton label={t('charges.refund.review')} onPress={reviewRefund} />}
+      footer={
+        <MoneyButton
+          label={t('charges.refund.review')}
+          onPress={form.handleSubmit(review.openReview)}
+        />
+      }
     >
       <FormAmountInput
         control={form.control}
@@ -160,12 +136,13 @@ export function RefundFlow({ charge }: { charge: ChargeDetail }): ReactElement {
       />
       <ListGroup>
         <ListRow
-          leading={<Avatar name={charge.clientName} />}
-          title={charge.clientName}
+          leading={<Avatar name={name} />}
+          title={name}
           subtitle={t('charges.refund.destination', { method: charge.methodLabel })}
         />
       </ListGroup>
-      <RefundEffects charge={charge} />
+      <Notice body={note} />
+      {review.discardSheet}
     </Screen>
   );
 }

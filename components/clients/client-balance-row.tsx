@@ -12,11 +12,11 @@ export function UnpaidBadge({ client }: { client: Client }): ReactElement | null
   const { t } = useTranslation();
   const { overdueInvoiceCount, openInvoiceCount } = client;
   if (overdueInvoiceCount > 0) {
-    const label = t('invoices.clients.overdueCount', { count: overdueInvoiceCount });
+    const label = t('clients.overdueCount', { count: overdueInvoiceCount });
     return <Badge tone="error" label={label} />;
   }
   if (openInvoiceCount === 0) return null;
-  return <Badge label={t('invoices.clients.unpaidCount', { count: openInvoiceCount })} />;
+  return <Badge label={t('clients.unpaidCount', { count: openInvoiceCount })} />;
 }
 
 export function ClientBalanceRow({ client }: { client: Client }): ReactElement {
@@ -32,9 +32,7 @@ export function ClientBalanceRow({ client }: { client: Client }): ReactElement {
     <ListRow
       title={name}
       subtitle={
-        averageDaysToPay === null
-          ? email
-          : t('invoices.clients.paysIn', { count: averageDaysToPay })
+        averageDaysToPay === null ? email : t('clients.paysIn', { count: averageDaysToPay })
       }
       subtitleLineCount={averageDaysToPay === null ? 1 : 2}
       leading={<Avatar name={name} />}

@@ -8,7 +8,7 @@ import { useDiscardGuard } from '@/hooks/use-discard-guard';
 import { createClient, updateClient, type Client, type ClientInput } from '@/lib/api/generated';
 import { goBack } from '@/lib/navigation';
 import { showToast } from '@/lib/stores/toast';
-import { ClientForm, useClientForm } from './client-form';
+import { ClientFields, ClientSubmitButton, useClientForm } from './client-form';
 
 /** The whole screen that edits `client`, or adds a new one. */
 export function ClientEditor({ client }: { client?: Client }): ReactElement {
@@ -24,16 +24,21 @@ export function ClientEditor({ client }: { client?: Client }): ReactElement {
         ? updateClient({ path: { id: client.id }, body, throwOnError: true })
         : createClient({ body: { ...body, id: newClientId }, throwOnError: true }),
     onSuccess({ data: { name } }) {
-      showToast(t('invoices.clients.saved', { name }));
+      showToast(t('clients.saved', { name }));
       discardGuard.release();
       goBack();
     },
   });
 
-  const title = t(client ? 'invoices.clients.edit' : 'invoices.clients.add');
+  const title = t(client ? 'clients.edit' : 'clients.add');
   return (
-    <Screen header={<StackHeader title={title} leading="close" />}>
-      <ClientForm form={form} submitLabel={t('common.save')} onSubmit={saving.mutateAsync} />
+    <Screen
+      header={<StackHeader title={title} leading="close" />}
+      footer={
+        <ClientSubmitButton form={form} label={t('common.save')} onSubmit={saving.mutateAsync} />
+      }
+    >
+      <ClientFields form={form} />
       {discardGuard.sheet}
     </Screen>
   );

@@ -19,6 +19,8 @@ interface ClientValues {
   address: string;
 }
 
+type ClientForm = UseFormReturn<ClientValues>;
+
 const COUNTRY_OPTIONS = COUNTRY_CODES.map((code) => ({ value: code, label: COUNTRIES[code] }));
 
 const validateName = createTextValidator();
@@ -27,8 +29,8 @@ const validateAddress = createTextValidator({
   maximumLength: INVOICE_LIMITS.clientAddressLength,
 });
 
-/** The state of a `ClientForm`. Pass `client` to edit one. */
-export function useClientForm(client?: Client): UseFormReturn<ClientValues> {
+/** Pass `client` to edit one. */
+export function useClientForm(client?: Client): ClientForm {
   return useAppForm<ClientValues>({
     name: client?.name ?? '',
     email: client?.email ?? '',
@@ -37,20 +39,20 @@ export function useClientForm(client?: Client): UseFormReturn<ClientValues> {
   });
 }
 
-interface ClientFormProps {
-  form: UseFormReturn<ClientValues>;
-  submitLabel: string;
+interface ClientSubmitButtonProps {
+  form: ClientForm;
+  label: string;
   /** A rejection is shown beside its field or above the button. */
   onSubmit(input: ClientInput): Promise<unknown>;
 }
 
-/** A client's fields and the button that saves them, for a `Screen` or a `Sheet`. */
-export function ClientForm({ form, submitLabel, onSubmit }: ClientFormProps): ReactElement {
-  const { t } = useTranslation();
-  const { control } = form;
-  const { isSubmitting } = useFormState({ control });
-  const country = useController({ control, name: 'country' });
-  const [isChoosingCountry, setIsChoosingCountry] = useState(false);
+/** For the footer of the `Screen` or `Sheet` that holds the `ClientFields`. */
+export function ClientSubmitButton({
+  form,
+  label,
+  onSubmit,
+}: ClientSubmitButtonProps): ReactElement {
+  const { isSubmitting } = useFormState({ control: form.control });
 
   async function submitValues(values: ClientValues): Promise<void> {
     try {
@@ -64,6 +66,20 @@ export function ClientForm({ form, submitLabel, onSubmit }: ClientFormProps): Re
       showRequestError(form, error);
     }
   }
+
+  return (
+    <>
+      <FormError control={form.control} />
+      <Button label={label} isLoading={isSubmitting} onPress={form.handleSubmit(submitValues)} />
+    </>
+  );
+}
+
+export function ClientFields({ form }: { form: ClientForm }): ReactElement {
+  const { t } = useTranslation();
+  const { control } = form;
+  const country = useController({ control, name: 'country' });
+  const [isChoosingCountry, setIsChoosingCountry] = useState(false);
 
   // Autofill is off because it would offer the owner's own name and address.
   return (
@@ -108,12 +124,6 @@ export function ClientForm({ form, submitLabel, onSubmit }: ClientFormProps): Re
         multiline
         autoCapitalize="words"
         autoComplete="off"
-      />
-      <FormError control={control} />
-      <Button
-        label={submitLabel}
-        isLoading={isSubmitting}
-        onPress={form.handleSubmit(submitValues)}
       />
       <SelectSheet
         isOpen={isChoosingCountry}

@@ -31,19 +31,19 @@ function ClientFigures({ client }: { client: Client }): ReactElement {
   return (
     <View className="flex-row flex-wrap gap-3">
       <Card className={FIGURE_CARD_CLASSES}>
-        <Caption text={t('invoices.clients.owes')} />
+        <Caption text={t('clients.owes')} />
         <AmountText variant="section" amountCents={client.owedUsdCents} adjustsFontSizeToFit />
         <UnpaidBadge client={client} />
-        {openInvoiceCount === 0 && <Caption text={t('invoices.clients.allPaid')} />}
+        {openInvoiceCount === 0 && <Caption text={t('clients.allPaid')} />}
       </Card>
       <Card className={FIGURE_CARD_CLASSES}>
-        <Caption text={t('invoices.clients.speed')} />
+        <Caption text={t('clients.speed')} />
         <Text variant="section">
           {hasHistory
-            ? t('invoices.clients.dayCount', { count: averageDaysToPay })
-            : t('invoices.clients.speedUnknown')}
+            ? t('clients.dayCount', { count: averageDaysToPay })
+            : t('clients.speedUnknown')}
         </Text>
-        <Caption text={t(`invoices.clients.${hasHistory ? 'speedBasis' : 'speedUnknownBasis'}`)} />
+        <Caption text={t(`clients.${hasHistory ? 'speedBasis' : 'speedUnknownBasis'}`)} />
       </Card>
     </View>
   );
@@ -77,8 +77,8 @@ export function ClientOverview({ client }: { client: Client }): ReactElement {
       </View>
       {client.removedAt ? (
         <Notice
-          body={t('invoices.clients.removedNotice')}
-          action={{ label: t('invoices.clients.edit'), onPress: openEditor }}
+          body={t('clients.removedNotice')}
+          action={{ label: t('clients.edit'), onPress: openEditor }}
         />
       ) : (
         <QuickActions
@@ -90,10 +90,10 @@ export function ClientOverview({ client }: { client: Client }): ReactElement {
             },
             {
               icon: 'contactless',
-              label: t('invoices.clients.charge'),
+              label: t('clients.charge'),
               onPress: () => router.push(`/charges/new?clientId=${id}`),
             },
-            { icon: 'mail', label: t('invoices.clients.email'), onPress: writeToClient },
+            { icon: 'mail', label: t('clients.email'), onPress: writeToClient },
             { icon: 'edit', label: t('common.edit'), onPress: openEditor },
           ]}
         />

@@ -11,15 +11,15 @@ import { SearchField } from '@/components/ui/search-field';
 import { Sheet } from '@/components/ui/sheet';
 import { ListSkeleton } from '@/components/ui/skeleton';
 import { Text } from '@/components/ui/text';
-import { useClientSearch } from '@/hooks/invoice-editor/use-client-search';
+import { useClientSearch } from '@/hooks/clients/use-client-search';
 import { getErrorMessage, isRefusal } from '@/lib/api/errors';
 import type { ClientInput } from '@/lib/api/generated';
 import { createClientMutation } from '@/lib/api/generated/@tanstack/react-query.gen';
-import { summarizeClient, type ClientSummary } from '@/lib/invoice-editor/draft-values';
+import { summarizeClient, type ClientSummary } from '@/lib/clients/client-summary';
 import { useIsOffline } from '@/lib/stores/connection';
 import { saveLocalClient } from '@/lib/stores/invoice-drafts';
 import { parseEmail } from '@/shared/email';
-import { ClientForm, useClientForm } from './client-form';
+import { ClientFields, ClientSubmitButton, useClientForm } from './client-form';
 
 interface ClientPickerProps {
   isOpen: boolean;
@@ -108,10 +108,11 @@ export function ClientPicker({
     return (
       <Sheet
         isOpen={isOpen}
-        title={t('clients.picker.addTitle')}
+        title={t('clients.picker.add')}
+        footer={<ClientSubmitButton form={form} label={t('clients.add')} onSubmit={addClient} />}
         onClose={isAdding ? () => setIsAdding(false) : closeSheet}
       >
-        <ClientForm form={form} submitLabel={t('clients.picker.submit')} onSubmit={addClient} />
+        <ClientFields form={form} />
       </Sheet>
     );
   }
@@ -121,11 +122,7 @@ export function ClientPicker({
       isTall
       title={t('clients.picker.title')}
       header={
-        <SearchField
-          label={t('clients.picker.search')}
-          value={searchText}
-          onChangeText={setSearchText}
-        />
+        <SearchField label={t('clients.search')} value={searchText} onChangeText={setSearchText} />
       }
       onClose={closeSheet}
     >

@@ -1,15 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card, Divider, ListGroup } from '@/components/ui/card';
-import { IconDisc } from '@/components/ui/icon';
-import { ListRow } from '@/components/ui/list-row';
+import { RelatedRecords } from '@/components/charges/related-records';
+import { Card, Divider } from '@/components/ui/card';
 import { SectionHeader } from '@/components/ui/section-header';
 import { SummaryRow } from '@/components/ui/summary-row';
 import { Timeline, type TimelineStep } from '@/components/ui/timeline';
 import type { Dispute } from '@/lib/api/generated';
 import { formatDateTime } from '@/lib/dates';
 import { i18n } from '@/lib/i18n';
-import { openRecord } from '@/lib/navigation';
 import { formatAmount } from '@/shared/amounts';
 
 /** The network can decide before anyone responds, which leaves no response step. */
@@ -73,7 +71,6 @@ function BalanceEffect({
 /** The timeline, the effect on the balance, and links to the payment and its invoice. */
 export function DisputeHistory({ dispute }: { dispute: Dispute }): ReactElement {
   const { t } = useTranslation();
-  const { chargeId, invoiceId, invoiceNumber } = dispute;
   const steps: TimelineStep[] = [
     {
       title: t('disputes.timeline.paid'),
@@ -94,20 +91,7 @@ export function DisputeHistory({ dispute }: { dispute: Dispute }): ReactElement 
       <Timeline steps={steps} />
       <SectionHeader title={t('disputes.money.title')} />
       <BalanceEffect dispute={dispute} />
-      <ListGroup>
-        <ListRow
-          title={t('disputes.viewPayment')}
-          leading={<IconDisc name="credit-card" />}
-          onPress={() => openRecord({ type: 'charge', id: chargeId })}
-        />
-        {invoiceId && invoiceNumber ? (
-          <ListRow
-            title={t('disputes.viewInvoice', { number: invoiceNumber })}
-            leading={<IconDisc name="receipt-long" />}
-            onPress={() => openRecord({ type: 'invoice', id: invoiceId })}
-          />
-        ) : null}
-      </ListGroup>
+      <RelatedRecords record={dispute} />
     </>
   );
 }

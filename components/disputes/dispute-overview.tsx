@@ -9,8 +9,8 @@ import { Notice } from '@/components/ui/notice';
 import { Text } from '@/components/ui/text';
 import type { Dispute } from '@/lib/api/generated';
 import { formatUpdateTime } from '@/lib/dates';
-import { formatAmount } from '@/shared/amounts';
 import { getDisputeBadge, getDisputeStage, type DisputeStage } from '@/lib/disputes/dispute-stage';
+import { formatAmount } from '@/shared/amounts';
 
 const STAGE_ICONS: Record<DisputeStage, IconName> = {
   needs_response: 'schedule',

@@ -11,8 +11,8 @@ import { useNow } from '@/hooks/disputes/use-now';
 import type { DisputeSummary } from '@/lib/api/generated';
 import { listDisputesOptions } from '@/lib/api/generated/@tanstack/react-query.gen';
 import { formatDateTime } from '@/lib/dates';
-import { openRecord } from '@/lib/navigation';
 import { getDisputeBadge, getDisputeStage } from '@/lib/disputes/dispute-stage';
+import { openRecord } from '@/lib/navigation';
 
 function DisputeRow({ dispute }: { dispute: DisputeSummary }): ReactElement {
   const { t } = useTranslation();

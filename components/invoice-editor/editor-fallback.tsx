@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { FallbackScreen } from '@/components/ui/fallback-screen';
 import { StackHeader } from '@/components/ui/header';
-import { QueryFallback, type QueryState } from '@/components/ui/query-status';
-import { Screen } from '@/components/ui/screen';
+import type { QueryState } from '@/components/ui/query-status';
 import { ListSkeleton, Skeleton } from '@/components/ui/skeleton';
 
 /** Shown until the editor's first values have loaded. */
@@ -21,8 +21,10 @@ export function EditorFallback({
     </View>
   );
   return (
-    <Screen header={<StackHeader title={title} leading="close" />}>
-      <QueryFallback query={query} skeleton={skeleton} />
-    </Screen>
+    <FallbackScreen
+      header={<StackHeader title={title} leading="close" />}
+      query={query}
+      skeleton={skeleton}
+    />
   );
 }

@@ -39,7 +39,9 @@ export function SendSheet({ invoice, onClose }: SendSheetProps): ReactElement {
 
   function openSentInvoice(): void {
     onClose();
-    router.replace(wantsProtection ? `/invoices/${id}/protect` : `/invoices/${id}`);
+    router.replace(`/invoices/${id}`);
+    // The offer opens on top of the invoice, so that leaving it returns there.
+    if (wantsProtection) router.push(`/invoices/${id}/protect`);
   }
 
   function addAccount(): void {

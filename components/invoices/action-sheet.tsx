@@ -51,7 +51,7 @@ export function ActionSheet({ action, invoice, onClose }: ActionSheetProps): Rea
     onSuccess({ data: result }) {
       cacheInvoice(result);
       onClose();
-      if (action === 'reissue') router.push(`/invoices/${result.replacedById}/edit`);
+      if (action === 'reissue') router.replace(`/invoices/${result.replacedById}/edit`);
       else showToast(t(`invoices.${action}.done`, values));
     },
   });

@@ -22,10 +22,19 @@ function buildCaption(invoice: Invoice): string | undefined {
   return i18n.t('invoices.detail.approximateValue', { amount: formatAmount(totalUsdCents) });
 }
 
+/** The hero has room for more than a list row's one word. */
+function findLongProtectionLabel(invoice: Invoice): string | undefined {
+  const guaranteeDate = findGuaranteeDate(invoice);
+  if (guaranteeDate)
+    return i18n.t('invoices.badge.guaranteedBy', { date: formatShortDate(guaranteeDate) });
+  return invoice.protection?.state === 'requested'
+    ? i18n.t('invoices.badge.protectionInReview')
+    : undefined;
+}
+
 export function InvoiceHero({ invoice }: { invoice: Invoice }): ReactElement {
   const { t } = useTranslation();
   const protectionBadge = findProtectionBadge(invoice);
-  const guaranteeDate = findGuaranteeDate(invoice);
   const { status } = invoice;
   const headingKey = status === 'paid' || status === 'void' ? status : 'open';
   return (
@@ -39,11 +48,7 @@ export function InvoiceHero({ invoice }: { invoice: Invoice }): ReactElement {
       {protectionBadge && (
         <Badge
           tone={protectionBadge.tone}
-          label={
-            guaranteeDate
-              ? t('invoices.badge.guaranteedBy', { date: formatShortDate(guaranteeDate) })
-              : protectionBadge.label
-          }
+          label={findLongProtectionLabel(invoice) ?? protectionBadge.label}
         />
       )}
     </AmountHero>

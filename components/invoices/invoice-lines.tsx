@@ -10,32 +10,21 @@ import type { Invoice } from '@/lib/api/generated';
 import { formatAmount } from '@/shared/amounts';
 import { formatLinePrice, isInvoiceOpen } from '@/shared/invoice-rules';
 import { calculateInvoiceTotals, calculateLineCents } from '@/shared/invoice-totals';
+import { TotalRows } from './total-rows';
 
 const COLLAPSED_LINE_COUNT = 6;
 
-function Totals({ invoice }: { invoice: Invoice }): ReactElement {
+function PartPaymentRows({ invoice }: { invoice: Invoice }): ReactElement {
   const { t } = useTranslation();
-  const { discountCents, taxRatePercent, paidCents } = invoice;
-  const { roundingCents } = calculateInvoiceTotals(invoice);
-  const renderRow = (label: string, amountCents: number, isTotal = false): ReactElement => (
-    <SummaryRow {...{ label, isTotal }} value={formatAmount(amountCents, invoice.currency)} />
-  );
+  const { paidCents, amountDueCents, currency } = invoice;
   return (
     <>
-      {roundingCents !== 0 && renderRow(t('invoices.lines.rounding'), roundingCents)}
-      <Divider />
-      {(discountCents > 0 || taxRatePercent > 0) &&
-        renderRow(t('invoices.lines.subtotal'), invoice.subtotalCents)}
-      {discountCents > 0 && renderRow(t('invoices.lines.discount'), -discountCents)}
-      {taxRatePercent > 0 &&
-        renderRow(t('invoices.lines.tax', { rate: taxRatePercent }), invoice.taxCents)}
-      {renderRow(t('invoices.lines.total'), invoice.totalCents, true)}
-      {isInvoiceOpen(invoice) && paidCents > 0 && (
-        <>
-          {renderRow(t('invoices.lines.paid'), -paidCents)}
-          {renderRow(t('invoices.lines.amountDue'), invoice.amountDueCents, true)}
-        </>
-      )}
+      <SummaryRow label={t('invoices.lines.paid')} value={formatAmount(-paidCents, currency)} />
+      <SummaryRow
+        isTotal
+        label={t('invoices.lines.amountDue')}
+        value={formatAmount(amountDueCents, currency)}
+      />
     </>
   );
 }
@@ -76,7 +65,12 @@ export function InvoiceLines({ invoice }: { invoice: Invoice }): ReactElement {
           onPress={() => setIsExpanded(true)}
         />
       )}
-      <Totals invoice={invoice} />
+      <TotalRows
+        totals={calculateInvoiceTotals(invoice)}
+        taxRatePercent={invoice.taxRatePercent}
+        currency={currency}
+      />
+      {isInvoiceOpen(invoice) && invoice.paidCents > 0 && <PartPaymentRows invoice={invoice} />}
       {(poNumber ?? notes) ? <Divider /> : null}
       {poNumber ? <LabelledText label={t('invoices.lines.poNumber')} text={poNumber} /> : null}
       {notes ? <LabelledText label={t('invoices.lines.notes')} text={notes} /> : null}

@@ -25,7 +25,7 @@ export function InvoiceNotice({ invoice }: { invoice: Invoice }): ReactElement |
         body={t('invoices.detail.undelivered.body', { email: invoice.clientEmail })}
         action={{
           label: t('invoices.detail.undelivered.action'),
-          onPress: () => router.push(`/clients/${invoice.clientId}`),
+          onPress: () => router.push(`/clients/${invoice.clientId}/edit`),
         }}
       />
     );

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { RelatedRecords } from '@/components/charges/related-records';
 import { AmountHero } from '@/components/ui/amount-hero';
 import { Badge } from '@/components/ui/badge';
 import { Button } from '@/components/ui/button';
@@ -55,7 +56,7 @@ export function PlanOverview({ plan }: { plan: Plan }): ReactElement {
   return (
     <>
       <AmountHero label={plan.clientName} amountCents={plan.amountCents}>
-        <Badge label={t(`plans.intervals.${plan.interval}`)} />
+        <Badge label={t(`charges.interval.${plan.interval}`)} />
         <Badge label={t(`plans.stages.${stage}`)} tone={tone} />
       </AmountHero>
       {stage !== 'active' && (
@@ -76,6 +77,7 @@ export function PlanOverview({ plan }: { plan: Plan }): ReactElement {
         />
       )}
       <PlanDetails plan={plan} />
+      <RelatedRecords record={plan} />
     </>
   );
 }

@@ -14,7 +14,7 @@ import { getPlanStage, PLAN_STAGE_TONES } from '@/lib/plans/plan-stage';
 export function PlanRow({ plan }: { plan: Plan }): ReactElement {
   const { t } = useTranslation();
   const stage = getPlanStage(plan);
-  const interval = t(`plans.intervals.${plan.interval}`);
+  const interval = t(`charges.interval.${plan.interval}`);
   const date = formatShortDate(plan.lastRun.retryOn ?? plan.nextRunAt);
   return (
     <ListRow
@@ -62,7 +62,7 @@ export function PlanRunRow({
             amountCents={amountCents}
             color={run.status === 'failed' ? 'muted' : 'foreground'}
           />
-          <Badge label={t(`plans.runs.statuses.${run.status}`)} tone={icon.tone} />
+          <Badge label={t(`charges.status.${run.status}`)} tone={icon.tone} />
         </>
       }
       onPress={() => openRecord({ type: 'charge', id: run.chargeId })}

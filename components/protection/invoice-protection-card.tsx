@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { ListGroup } from '@/components/ui/card';
 import { IconDisc } from '@/components/ui/icon';
 import { ListRow } from '@/components/ui/list-row';
-import { useRefetchOnChange } from '@/hooks/protection/use-refetch-on-change';
+import { useRefetchOnChange } from '@/hooks/use-refetch-on-change';
 import type { Invoice, ProtectionOffer } from '@/lib/api/generated';
 import { getProtectionOfferOptions } from '@/lib/api/generated/@tanstack/react-query.gen';
 import { formatAmount } from '@/shared/amounts';

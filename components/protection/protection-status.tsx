@@ -15,7 +15,6 @@ import type {
   ProtectionOffer,
   ProtectionState,
 } from '@/lib/api/generated';
-import { formatShortDate } from '@/lib/dates';
 import { formatAmount } from '@/shared/amounts';
 import { FeeRow } from './fee-row';
 
@@ -48,10 +47,6 @@ function Figures({ protection }: { protection: Protection }): ReactElement | nul
       <View className="my-1">
         <Divider />
       </View>
-      <SummaryRow
-        label={t('protection.rows.option')}
-        value={t(`protection.options.${protection.option}`)}
-      />
       <FeeRow terms={protection} />
       {!isUnused && (
         <SummaryRow
@@ -83,7 +78,7 @@ export function ProtectionStatus({ invoice, summary, offer }: ProtectionStatusPr
   const { icon, tone } = APPEARANCES[state];
   const values = {
     client: invoice.clientName,
-    date: summary.guaranteeDate ? formatShortDate(summary.guaranteeDate) : '',
+    option: t(`protection.options.${summary.option}`),
   };
   return (
     <Card>

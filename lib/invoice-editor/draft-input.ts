@@ -1,4 +1,5 @@
 import type { InvoiceInput, InvoiceItem } from '@/lib/api/generated';
+import type { ClientSummary } from '@/lib/clients/client-summary';
 import { readAmountCents } from '@/lib/validation';
 import type { Currency } from '@/shared/currencies';
 import { parseDecimal, type ParseResult } from '@/shared/decimals';
@@ -9,7 +10,7 @@ import {
   TAX_RATE_DECIMAL_COUNT,
   type InvoiceTotals,
 } from '@/shared/invoice-totals';
-import { isLineBlank, type ClientSummary, type DraftValues, type LineValues } from './draft-values';
+import { isLineBlank, type DraftValues, type LineValues } from './draft-values';
 
 function parseNumber(text: string, decimalCount: number, maximum: number): ParseResult {
   const result = parseDecimal(text, decimalCount);

@@ -1,11 +1,10 @@
-import type { Client, Invoice, Recurrence } from '@/lib/api/generated';
+import type { Invoice, Recurrence } from '@/lib/api/generated';
+import { summarizeClient, type ClientSummary } from '@/lib/clients/client-summary';
 import { addDays } from '@/lib/dates';
 import { formatAmountInput, parseAmount } from '@/shared/amounts';
 import type { Currency } from '@/shared/currencies';
 
 const DEFAULT_TERM_DAY_COUNT = 30;
-
-export type ClientSummary = Pick<Client, 'id' | 'name' | 'email'>;
 
 export interface LineValues {
   description: string;
@@ -28,10 +27,6 @@ export interface DraftValues {
 }
 
 export const BLANK_LINE: LineValues = { description: '', quantity: '1', unitPrice: '' };
-
-export function summarizeClient({ id, name, email }: ClientSummary): ClientSummary {
-  return { id, name, email };
-}
 
 export function createDraftValues(today: string, client?: ClientSummary): DraftValues {
   return {

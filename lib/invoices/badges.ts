@@ -17,7 +17,7 @@ const STATUS_TONES: Record<InvoiceStatus, Tone> = {
 };
 
 export function getStatusBadge({ status, isPaymentProcessing }: InvoiceListItem): InvoiceBadge {
-  if (isPaymentProcessing) return { label: i18n.t('invoices.badge.processing'), tone: 'warning' };
+  if (isPaymentProcessing) return { label: i18n.t('invoices.badge.processing'), tone: 'primary' };
   return { label: i18n.t(`invoices.status.${status}`), tone: STATUS_TONES[status] };
 }
 

@@ -15,9 +15,19 @@ const FAILURE_KINDS: EventKind[] = [
   'protection_rejected',
 ];
 
-function buildEventStep({ kind, detail, occurredAt }: InvoiceEvent): TimelineStep {
+// The protection card shows the request's progress and figures, so the timeline omits them.
+const OMITTED_KINDS = ['protection_requested', 'protection_approved'] as const;
+const KINDS_WITHOUT_DETAIL: EventKind[] = [...DELIVERY_KINDS, 'protection_rejected', 'funded'];
+
+type ListedEvent = InvoiceEvent & { kind: Exclude<EventKind, (typeof OMITTED_KINDS)[number]> };
+
+function isListedEvent(event: InvoiceEvent): event is ListedEvent {
+  return !OMITTED_KINDS.some((kind) => kind === event.kind);
+}
+
+function buildEventStep({ kind, detail, occurredAt }: ListedEvent): TimelineStep {
   // The detail of a delivery is its recipient, which the title names where it matters.
-  const details = [formatDateTime(occurredAt), DELIVERY_KINDS.includes(kind) ? null : detail];
+  const details = [KINDS_WITHOUT_DETAIL.includes(kind) ? null : detail, formatDateTime(occurredAt)];
   return {
     title: i18n.t(`invoices.timeline.${kind}`, { recipient: detail ?? '' }),
     detail: details.filter(Boolean).join(' · '),
@@ -47,10 +57,11 @@ function buildDueStep(dueDate: string, today: string): TimelineStep {
 
 /** What has happened, with an open invoice's due date and guarantee date in their order. */
 export function buildTimelineSteps(invoice: Invoice, today: string): TimelineStep[] {
-  const steps = invoice.timeline.map(buildEventStep);
+  const events = invoice.timeline.filter(isListedEvent);
+  const steps = events.map(buildEventStep);
   if (!isInvoiceOpen(invoice)) return steps;
 
-  const firstLateIndex = invoice.timeline.findIndex(
+  const firstLateIndex = events.findIndex(
     ({ kind, occurredAt }) =>
       kind !== 'sent' && formatCalendarDate(new Date(occurredAt)) > invoice.dueDate,
   );

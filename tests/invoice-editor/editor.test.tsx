@@ -148,6 +148,17 @@ describe('sending', () => {
     expect(screen).toHavePathname(`${DRAFT_PATH}/protect`);
   });
 
+  test('returns to the sent invoice when the protection offer is closed', async () => {
+    replyToSend({ wantsProtection: true });
+    await openDraft({ wantsProtection: true });
+    await pressButton('Send');
+    await pressButton('Send $480.00 invoice');
+
+    await pressButton('Close');
+
+    expect(screen).toHavePathname(DRAFT_PATH);
+  });
+
   test('shows a 422 beside its field and keeps what was typed', async () => {
     await openDraft();
     api

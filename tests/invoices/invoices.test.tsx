@@ -106,6 +106,18 @@ describe('an invoice', () => {
     expect(screen.getByText('We pay you if they have not')).toBeOnTheScreen();
   });
 
+  test('turns paid while it is open when a notification arrives in the inbox', async () => {
+    api.onGet(/^\/notifications(\?|$)/).replyOnce(200, buildPage([]));
+    await openInvoice();
+    await screen.findByText('Northwind Films owes');
+
+    api.onGet('/invoices/invoice-1').reply(200, buildInvoice({ status: 'paid' }));
+    api.onGet(/^\/notifications(\?|$)/).reply(200, buildPage([{ id: 'notification-1' }]));
+    await advanceTime(15_000);
+
+    expect(await screen.findByText('Northwind Films paid')).toBeOnTheScreen();
+  });
+
   test('shares its pay link', async () => {
     await openInvoice();
 

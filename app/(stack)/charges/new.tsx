@@ -2,7 +2,6 @@ import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ChargeCheckout } from '@/components/charges/charge-checkout';
-import type { ChargeDraft } from '@/components/charges/charge-draft';
 import { PayerField } from '@/components/charges/payer-field';
 import { SegmentedControl } from '@/components/ui/choices';
 import { FormAmountInput, FormTextField } from '@/components/ui/form-fields';
@@ -12,6 +11,7 @@ import { Screen } from '@/components/ui/screen';
 import { usePayer } from '@/hooks/charges/use-payer';
 import { useAppForm } from '@/hooks/use-app-form';
 import { useDiscardGuard } from '@/hooks/use-discard-guard';
+import type { ChargeDraft } from '@/lib/charges/charge-draft';
 import { createAmountValidator, createTextValidator, readAmountCents } from '@/lib/validation';
 import { LIMITS } from '@/shared/limits';
 

@@ -27,13 +27,13 @@ export default function ClientsScreen(): ReactElement {
   const hasNoClients =
     !isSearch && !query.isPlaceholderData && query.data?.pages[0]?.items.length === 0;
   const addAction = {
-    label: t('invoices.clients.add'),
+    label: t('clients.add'),
     onPress: () => router.push('/clients/new'),
   };
   return (
     <ScreenFrame
       header={
-        <StackHeader title={t('invoices.clients.title')}>
+        <StackHeader title={t('clients.title')}>
           <IconButton icon="person-add" {...addAction} />
         </StackHeader>
       }
@@ -43,7 +43,7 @@ export default function ClientsScreen(): ReactElement {
         header={
           !hasNoClients && (
             <SearchField
-              label={t('invoices.clients.search')}
+              label={t('clients.search')}
               value={searchText}
               onChangeText={setSearchText}
             />
@@ -54,15 +54,15 @@ export default function ClientsScreen(): ReactElement {
           hasNoClients ? (
             <EmptyState
               icon="people"
-              title={t('invoices.clients.emptyTitle')}
-              body={t('invoices.clients.emptyBody')}
+              title={t('clients.emptyTitle')}
+              body={t('clients.emptyBody')}
               action={addAction}
             />
           ) : (
             <EmptyState
               icon="search-off"
-              title={t('invoices.clients.noMatchTitle')}
-              body={t('invoices.clients.noMatchBody')}
+              title={t('clients.noMatchTitle')}
+              body={t('clients.noMatchBody')}
             />
           )
         }

@@ -3,7 +3,6 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DisputeHistory } from '@/components/disputes/dispute-history';
 import { DisputeOverview } from '@/components/disputes/dispute-overview';
-import { getDisputeStage } from '@/lib/disputes/dispute-stage';
 import { EvidenceSection } from '@/components/disputes/evidence-section';
 import { AcceptSheet, SubmitSheet } from '@/components/disputes/response-sheets';
 import { SavedStatement, StatementField } from '@/components/disputes/statement-section';
@@ -15,6 +14,7 @@ import { useEvidenceUploads } from '@/hooks/disputes/use-evidence-uploads';
 import { useNow } from '@/hooks/disputes/use-now';
 import { useStatementDraft } from '@/hooks/disputes/use-statement-draft';
 import { useDiscardGuard } from '@/hooks/use-discard-guard';
+import { getDisputeStage } from '@/lib/disputes/dispute-stage';
 import { useIsOffline } from '@/lib/stores/connection';
 
 export default function DisputeScreen(): ReactElement {

@@ -5,12 +5,11 @@ import { useTranslation } from 'react-i18next';
 import { ActivationButton } from '@/components/plans/activation-button';
 import { PlanOverview } from '@/components/plans/plan-overview';
 import { PlanRunRow } from '@/components/plans/plan-rows';
+import { FallbackScreen } from '@/components/ui/fallback-screen';
 import { StackHeader } from '@/components/ui/header';
 import { PagedList } from '@/components/ui/paged-list';
-import { QueryFallback } from '@/components/ui/query-status';
-import { Screen, ScreenFrame } from '@/components/ui/screen';
+import { ScreenFrame } from '@/components/ui/screen';
 import { SectionHeader } from '@/components/ui/section-header';
-import { DetailSkeleton } from '@/components/ui/skeleton';
 import { usePagedQuery } from '@/hooks/use-paged-query';
 import {
   getPlanOptions,
@@ -27,14 +26,7 @@ export default function PlanScreen(): ReactElement {
   const refreshQueries = () => Promise.all([planQuery.refetch(), runsQuery.refetch()]);
 
   if (!plan) {
-    return (
-      <Screen header={header}>
-        <QueryFallback
-          query={{ ...planQuery, refetch: refreshQueries }}
-          skeleton={<DetailSkeleton />}
-        />
-      </Screen>
-    );
+    return <FallbackScreen header={header} query={{ ...planQuery, refetch: refreshQueries }} />;
   }
   return (
     <ScreenFrame

@@ -107,8 +107,6 @@ export const disputes = {
     returned: 'Returned to you',
     total: 'Total',
   },
-  viewPayment: 'View payment',
-  viewInvoice: 'View invoice {{number}}',
   submit: {
     label: 'Submit evidence',
     uploading: 'Uploading evidence',

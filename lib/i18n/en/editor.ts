@@ -5,7 +5,6 @@ export const editor = {
   preview: 'Preview',
   offline: 'Your draft is saved on this phone. Reconnect to preview or send it.',
   client: {
-    choose: 'Choose a client',
     chooseHint: 'Who is this invoice for?',
     required: 'Choose who this invoice is for.',
   },
@@ -20,14 +19,6 @@ export const editor = {
     remove: 'Remove item {{number}}',
     empty: 'Tap to fill in',
     limit: 'An invoice can have up to {{limit}} items.',
-  },
-  totals: {
-    rounding: 'Rounding',
-    subtotal: 'Subtotal',
-    discount: 'Discount',
-    tax: 'Tax ({{percent}}%)',
-    total: 'Total',
-    usdValue: 'about {{amount}}',
   },
   extras: {
     add: {

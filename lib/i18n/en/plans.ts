@@ -6,7 +6,6 @@ export const plans = {
     title: 'Bill a retainer automatically',
     body: 'Charge a client every week or month, with a receipt each time.',
   },
-  intervals: { weekly: 'Weekly', monthly: 'Monthly' },
   next: '{{interval}} · Next {{date}}',
   stages: {
     active: 'Active',
@@ -52,13 +51,6 @@ export const plans = {
   runs: {
     title: 'Payments',
     retryOf: 'Retry for {{date}}',
-    statuses: {
-      pending: 'Processing',
-      succeeded: 'Paid',
-      failed: 'Failed',
-      refunded: 'Refunded',
-      disputed: 'Disputed',
-    },
   },
   deactivate: {
     label: 'Deactivate plan',

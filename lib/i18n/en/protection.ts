@@ -43,12 +43,12 @@ export const protection = {
     reason: 'Our reason: {{reason}}',
     states: {
       requested: {
-        title: 'Protection in review',
+        title: '{{option}} requested',
         body: "We'll tell you as soon as we decide. If we decline, you pay nothing.",
       },
       approved: {
-        title: 'Guaranteed by {{date}}',
-        body: "If {{client}} hasn't paid by then, we pay you that day.",
+        title: '{{option}}',
+        body: 'You get paid, whether or not {{client}} pays.',
       },
       rejected: {
         title: "We couldn't protect this invoice",
@@ -60,7 +60,7 @@ export const protection = {
       },
       recovered: {
         title: 'Funded and repaid',
-        body: 'We paid you up front, and that funding is now repaid.',
+        body: "We paid you first, and your client's payment has repaid us.",
       },
       written_off: {
         title: 'Yours to keep',
@@ -125,7 +125,8 @@ export const protection = {
     closedTitle: 'Nothing is due',
     closedBody: 'You can record a payment on an invoice that is sent and not yet paid.',
     processingTitle: 'A payment is processing',
-    processingBody: "{{client}}'s payment is on its way. You can record another once it finishes.",
+    processingBody:
+      'A payment from {{client}} is on its way. You can record another once it finishes.',
   },
   credit: {
     header: 'Credit profile',
@@ -153,6 +154,6 @@ export const protection = {
     progressLabel: '{{service}}: {{measure}}',
     disclaimer:
       "These services aren't available yet. Your profile shows your history with Paidwick, and is not an offer or a promise of credit.",
-    viewInvoices: 'Protect an invoice',
+    viewInvoices: 'Choose an invoice to protect',
   },
 } as const;

@@ -3,10 +3,8 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ClientEditor } from '@/components/clients/client-editor';
+import { FallbackScreen } from '@/components/ui/fallback-screen';
 import { StackHeader } from '@/components/ui/header';
-import { QueryFallback } from '@/components/ui/query-status';
-import { Screen } from '@/components/ui/screen';
-import { ListSkeleton } from '@/components/ui/skeleton';
 import { getClientOptions } from '@/lib/api/generated/@tanstack/react-query.gen';
 
 export default function EditClientScreen(): ReactElement {
@@ -15,8 +13,9 @@ export default function EditClientScreen(): ReactElement {
   const query = useQuery(getClientOptions({ path: { id } }));
   if (query.data) return <ClientEditor client={query.data} />;
   return (
-    <Screen header={<StackHeader title={t('invoices.clients.edit')} leading="close" />}>
-      <QueryFallback query={query} skeleton={<ListSkeleton />} />
-    </Screen>
+    <FallbackScreen
+      header={<StackHeader title={t('clients.edit')} leading="close" />}
+      query={query}
+    />
   );
 }

@@ -6,14 +6,13 @@ import { ClientOverview } from '@/components/clients/client-overview';
 import { RemoveClientButton } from '@/components/clients/remove-client-button';
 import { InvoiceRow } from '@/components/invoices/invoice-row';
 import { ListGroup } from '@/components/ui/card';
+import { FallbackScreen } from '@/components/ui/fallback-screen';
 import { StackHeader } from '@/components/ui/header';
 import { IconDisc } from '@/components/ui/icon';
 import { ListRow } from '@/components/ui/list-row';
 import { PagedList } from '@/components/ui/paged-list';
-import { QueryFallback } from '@/components/ui/query-status';
-import { Screen, ScreenFrame } from '@/components/ui/screen';
+import { ScreenFrame } from '@/components/ui/screen';
 import { SectionHeader } from '@/components/ui/section-header';
-import { DetailSkeleton } from '@/components/ui/skeleton';
 import { useInvoiceList } from '@/hooks/invoices/use-invoice-list';
 import { useToday } from '@/hooks/use-current-user';
 import { getClientOptions } from '@/lib/api/generated/@tanstack/react-query.gen';
@@ -27,16 +26,12 @@ export default function ClientScreen(): ReactElement {
   const client = clientQuery.data;
 
   const header = (
-    <StackHeader title={t('invoices.clients.client')}>
+    <StackHeader title={t('clients.client')}>
       {client && !client.removedAt && <RemoveClientButton client={client} />}
     </StackHeader>
   );
   if (!client) {
-    return (
-      <Screen header={header}>
-        <QueryFallback query={clientQuery} skeleton={<DetailSkeleton />} />
-      </Screen>
-    );
+    return <FallbackScreen header={header} query={clientQuery} />;
   }
   return (
     <ScreenFrame header={header}>
@@ -55,8 +50,8 @@ export default function ClientScreen(): ReactElement {
         empty={
           <ListGroup>
             <ListRow
-              title={t('invoices.clients.noInvoicesTitle')}
-              subtitle={t('invoices.clients.noInvoicesBody')}
+              title={t('clients.noInvoicesTitle')}
+              subtitle={t('clients.noInvoicesBody')}
               leading={<IconDisc name="receipt-long" tone="muted" />}
             />
           </ListGroup>

@@ -20,6 +20,7 @@ import { StackHeader } from '@/components/ui/header';
 import { QueryScreen } from '@/components/ui/query-screen';
 import { Timeline } from '@/components/ui/timeline';
 import { useToday } from '@/hooks/use-current-user';
+import { useRefetchOnFocus } from '@/hooks/use-refetch-on-focus';
 import { getInvoiceOptions } from '@/lib/api/generated/@tanstack/react-query.gen';
 import { buildTimelineSteps } from '@/lib/invoices/timeline';
 import { useIsOffline } from '@/lib/stores/connection';
@@ -31,6 +32,7 @@ export default function InvoiceScreen(): ReactElement {
   const today = useToday();
   const isOffline = useIsOffline();
   const query = useQuery(getInvoiceOptions({ path: { id } }));
+  useRefetchOnFocus(query);
   const [sheetName, setSheetName] = useState<InvoiceSheetName | null>(null);
   const closeSheet = (): void => setSheetName(null);
 
@@ -66,8 +68,8 @@ export default function InvoiceScreen(): ReactElement {
           <Timeline steps={buildTimelineSteps(invoice, today)} />
           <InvoiceProtectionCard invoice={invoice} />
           <InvoiceLines invoice={invoice} />
-          <InvoiceSettings invoice={invoice} onStopSeries={() => setSheetName('stopSeries')} />
           <InvoicePaymentList invoice={invoice} />
+          <InvoiceSettings invoice={invoice} onStopSeries={() => setSheetName('stopSeries')} />
           {sheetName === 'duplicate' && <DuplicateSheet invoice={invoice} onClose={closeSheet} />}
           {sheetName !== null && sheetName !== 'duplicate' && (
             <ActionSheet action={sheetName} invoice={invoice} onClose={closeSheet} />

@@ -3,10 +3,8 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RecordPaymentFlow } from '@/components/invoice-payments/record-payment-flow';
+import { FallbackScreen } from '@/components/ui/fallback-screen';
 import { StackHeader } from '@/components/ui/header';
-import { QueryFallback } from '@/components/ui/query-status';
-import { Screen } from '@/components/ui/screen';
-import { DetailSkeleton } from '@/components/ui/skeleton';
 import { getInvoiceOptions } from '@/lib/api/generated/@tanstack/react-query.gen';
 
 export default function RecordPaymentScreen(): ReactElement {
@@ -16,9 +14,5 @@ export default function RecordPaymentScreen(): ReactElement {
   const header = <StackHeader title={t('protection.record.header')} leading="close" />;
 
   if (query.data) return <RecordPaymentFlow invoice={query.data} header={header} />;
-  return (
-    <Screen header={header}>
-      <QueryFallback query={query} skeleton={<DetailSkeleton />} />
-    </Screen>
-  );
+  return <FallbackScreen header={header} query={query} />;
 }

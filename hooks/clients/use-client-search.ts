@@ -1,7 +1,7 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useDebouncedValue } from '@/hooks/use-debounced-value';
 import { listClientsOptions } from '@/lib/api/generated/@tanstack/react-query.gen';
-import type { ClientSummary } from '@/lib/invoice-editor/draft-values';
+import type { ClientSummary } from '@/lib/clients/client-summary';
 import { useIsOffline } from '@/lib/stores/connection';
 import { useInvoiceDraftStore } from '@/lib/stores/invoice-drafts';
 import { LIMITS } from '@/shared/limits';

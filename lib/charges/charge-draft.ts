@@ -1,10 +1,9 @@
-import type { Client, PlanInput } from '@/lib/api/generated';
-
-export type Payer = Pick<Client, 'id' | 'name' | 'email'>;
+import type { PlanInput } from '@/lib/api/generated';
+import type { ClientSummary } from '@/lib/clients/client-summary';
 
 /** What the owner entered in the first step of the Charge screen. */
 export interface ChargeDraft {
-  client: Payer;
+  client: ClientSummary;
   amountCents: number;
   /** Absent for a one-time charge. */
   interval?: PlanInput['interval'];
