@@ -8,6 +8,16 @@
   font-weight: 600;
   letter-spacing: 0;
 }
+/* A logo is drawn for paper, so it keeps a light background in the dark scheme. */
+.logo {
+  flex: none;
+  min-width: 40px;
+  max-width: 120px;
+  height: 40px;
+  border-radius: 10px;
+  background: var(--on-hero);
+  object-fit: contain;
+}
 .headline {
   font-size: 40px;
   font-variant-numeric: tabular-nums;
@@ -56,7 +66,7 @@
   font-weight: 600;
   cursor: pointer;
 }
-.receipt dt {
+.detail-list dt {
   flex: none;
 }
 
@@ -151,6 +161,21 @@
   font-weight: 800;
 }
 
+.legal-links {
+  display: flex;
+  flex-wrap: wrap;
+  align-items: center;
+  justify-content: center;
+}
+.legal-links > * {
+  padding: 12px 8px;
+  color: inherit;
+  font-weight: inherit;
+}
+.legal-links + .demo-label {
+  padding-top: 0;
+}
+
 /* In one column, an outcome comes before the summary, which can be long. */
 @media (max-width: 899px) {
   .two-columns:has(.outcome) > :first-child {
@@ -171,6 +196,9 @@
     align-items: start;
     gap: 0;
     max-width: 960px;
+  }
+  .legal-links {
+    margin-top: 32px;
   }
   .two-columns > :first-child {
     padding-right: 48px;

@@ -134,6 +134,24 @@
   gap: 20px;
   padding: 20px;
 }
+.queue-card summary {
+  color: var(--primary);
+  font-weight: 600;
+  cursor: pointer;
+}
+.queue-card [open] > summary {
+  margin-bottom: 8px;
+}
+.queue-card samp {
+  display: block;
+  padding: 12px 16px;
+  border: 1px solid var(--border);
+  border-radius: 12px;
+  background: var(--background);
+  font:
+    13px/1.5 ui-monospace,
+    monospace;
+}
 .queue-card-heading {
   display: flex;
   flex-wrap: wrap;

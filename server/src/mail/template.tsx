@@ -32,7 +32,7 @@ const styles = {
   card: {
     maxWidth: 480,
     margin: '0 auto',
-    padding: 28,
+    padding: 24,
     background: colors.background,
     border: `1px solid ${colors.border}`,
     borderRadius: 16,
@@ -47,8 +47,15 @@ const styles = {
     padding: '10px 12px 10px 0',
     borderTop: `1px solid ${colors.border}`,
     color: colors.muted,
+    verticalAlign: 'top',
+    whiteSpace: 'nowrap',
   },
-  value: { borderTop: `1px solid ${colors.border}`, textAlign: 'right', fontWeight: 600 },
+  value: {
+    padding: '10px 0',
+    borderTop: `1px solid ${colors.border}`,
+    textAlign: 'right',
+    fontWeight: 600,
+  },
   button: {
     display: 'block',
     padding: 14,
@@ -66,6 +73,10 @@ const styles = {
 function MailDocument({ mail }: { mail: Mail }): ReactElement {
   return (
     <html lang="en">
+      <head>
+        <meta charSet="utf-8" />
+        <meta name="viewport" content="width=device-width, initial-scale=1" />
+      </head>
       <body style={styles.body}>
         <div style={styles.card}>
           <p style={styles.brand}>{mail.onBehalfOf?.name ?? 'Paidwick'}</p>

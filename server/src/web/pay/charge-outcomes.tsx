@@ -3,7 +3,7 @@ import { formatAmount } from '@shared/amounts';
 import { buildReceiptRows } from '@/modules/charges/receipts';
 import type { Charge } from '@/modules/charges/schemas';
 import type { UserRow } from '@/modules/users/tables';
-import { Outcome } from './layout';
+import { DetailList, Outcome } from './layout';
 
 export function PendingOutcome({ charge }: { charge: Charge }): ReactElement {
   const amount = formatAmount(charge.amountCents, charge.currency);
@@ -28,14 +28,7 @@ export function PendingOutcome({ charge }: { charge: Charge }): ReactElement {
 export function Receipt(props: { charge: Charge; owner: UserRow; pdfPath: string }): ReactElement {
   return (
     <>
-      <dl className="card lines receipt">
-        {buildReceiptRows(props.charge, props.owner).map(({ label, value }) => (
-          <div key={label} className="spread">
-            <dt>{label}</dt>
-            <dd>{value}</dd>
-          </div>
-        ))}
-      </dl>
+      <DetailList rows={buildReceiptRows(props.charge, props.owner)} />
       <a className="button secondary" href={props.pdfPath}>
         Download receipt
       </a>

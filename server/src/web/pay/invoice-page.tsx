@@ -15,6 +15,7 @@ import { sendPage } from '../page';
 import { PendingOutcome, Receipt } from './charge-outcomes';
 import { InvoiceLines } from './invoice-lines';
 import { Headline, Outcome, PayLayout } from './layout';
+import { findLogoPath } from './logo';
 import { getFrameOrigin, listVaultFrames, PaymentForm, type VaultFrame } from './payment-form';
 
 interface InvoicePageProps {
@@ -124,16 +125,18 @@ export async function sendInvoicePage(
   response: Response,
   { invoice, hasChanged }: Pick<InvoicePageProps, 'invoice' | 'hasChanged'>,
 ): Promise<void> {
-  const [owner, lastCharge, replacement, frames] = await Promise.all([
+  const [owner, lastCharge, replacement, frames, logoPath] = await Promise.all([
     getUserRow(dependencies.db, invoice.userId),
     findLastCharge(dependencies, invoice),
     findReplacement(dependencies, invoice),
     listVaultFrames(dependencies, { country: invoice.clientCountry, currency: invoice.currency }),
+    findLogoPath(dependencies.db, { userId: invoice.userId, pagePath: `/pay/${invoice.payToken}` }),
   ]);
   sendPage(
     response,
     <PayLayout
       businessName={invoice.businessName}
+      logoPath={logoPath}
       subtitle={`Invoice ${invoice.number} for ${invoice.clientName}`}
       isDemo={dependencies.config.isDemo}
       summary={invoice.status !== 'void' && <InvoiceSummary invoice={invoice} />}

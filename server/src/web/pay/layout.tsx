@@ -8,6 +8,8 @@ import { Icon, type IconName } from './icon';
 
 interface PayLayoutProps {
   businessName: string;
+  /** The business's initials are shown when it has no logo. */
+  logoPath: string | undefined;
   subtitle: string;
   isDemo: boolean;
   /** What is being paid for. On a wide screen it sits beside `children`. */
@@ -16,7 +18,7 @@ interface PayLayoutProps {
 }
 
 export function PayLayout(props: PayLayoutProps): ReactElement {
-  const { businessName, subtitle, isDemo, summary, children } = props;
+  const { businessName, logoPath, subtitle, isDemo, summary, children } = props;
   return (
     <Page
       title={`${businessName} · ${subtitle}`}
@@ -27,9 +29,13 @@ export function PayLayout(props: PayLayoutProps): ReactElement {
       <main className={summary ? 'narrow pay-page two-columns' : 'narrow pay-page'}>
         <div className="stack">
           <header className="row">
-            <span className="disc tone-primary" aria-hidden>
-              {getInitials(businessName)}
-            </span>
+            {logoPath ? (
+              <img className="logo" src={logoPath} alt="" />
+            ) : (
+              <span className="disc tone-primary" aria-hidden>
+                {getInitials(businessName)}
+              </span>
+            )}
             <div>
               <h1 className="business-name">{businessName}</h1>
               <p className="caption">{subtitle}</p>
@@ -39,6 +45,15 @@ export function PayLayout(props: PayLayoutProps): ReactElement {
         </div>
         <div className="stack">{children}</div>
       </main>
+      <nav className="legal-links caption" aria-label="Legal">
+        <span>Payments by Paidwick</span>
+        <a href="/legal/terms" target="_blank">
+          Terms
+        </a>
+        <a href="/legal/privacy" target="_blank">
+          Privacy
+        </a>
+      </nav>
     </Page>
   );
 }
@@ -57,6 +72,23 @@ export function Headline(props: {
       </p>
       <p className="caption">{props.children}</p>
     </div>
+  );
+}
+
+export function DetailList({
+  rows,
+}: {
+  rows: { label: string; value: ReactNode }[];
+}): ReactElement {
+  return (
+    <dl className="card lines detail-list">
+      {rows.map(({ label, value }) => (
+        <div key={label} className="spread">
+          <dt>{label}</dt>
+          <dd dir="auto">{value}</dd>
+        </div>
+      ))}
+    </dl>
   );
 }
 

@@ -3,17 +3,16 @@ import type { ReactElement } from 'react';
 import { formatLongDate } from '@/dates';
 import type { Dependencies } from '@/dependencies';
 import { requireFound } from '@/http/problem';
+import { INTERVAL_UNITS } from '@/intervals';
 import { runOwnerTransaction } from '@/journal/owner-transaction';
-import { INTERVAL_UNITS } from '@/modules/charges/payment-requests';
 import { cancelPlanForClient, findPlanByCancelToken } from '@/modules/plans/activation';
 import { getPlan } from '@/modules/plans/plans';
 import type { Plan } from '@/modules/plans/schemas';
 import type { PlanRow } from '@/modules/plans/tables';
 import { getBusinessName, getUserRow } from '@/modules/users/users';
 import { sendPage } from '../page';
-import { Headline, Outcome, PayLayout } from './layout';
-
-const TOKEN_PATTERN = /^[\w-]+$/;
+import { DetailList, Headline, Outcome, PayLayout } from './layout';
+import { findLogoPath, sendLogo } from './logo';
 
 function CancellationForm({ plan }: { plan: Plan }): ReactElement {
   const rows = [
@@ -26,14 +25,7 @@ function CancellationForm({ plan }: { plan: Plan }): ReactElement {
       <Headline amountCents={plan.amountCents} currency="USD">
         Every {INTERVAL_UNITS[plan.interval]}
       </Headline>
-      <dl className="card stack">
-        {rows.map(({ label, value }) => (
-          <div key={label} className="spread">
-            <dt className="muted">{label}</dt>
-            <dd dir="auto">{value}</dd>
-          </div>
-        ))}
-      </dl>
+      <DetailList rows={rows} />
       <p className="muted">
         If you cancel, you won’t be charged for this plan again. Payments that you already made are
         not refunded. To keep the plan, just close this page.
@@ -50,21 +42,22 @@ export function createPlanCancellationRouter(dependencies: Dependencies): Router
   const { db, clock, config } = dependencies;
 
   async function getLinkedPlan({ params }: Request<{ token: string }>): Promise<PlanRow> {
-    const plan = TOKEN_PATTERN.test(params.token)
-      ? await findPlanByCancelToken(db, params.token)
-      : undefined;
+    const plan = await findPlanByCancelToken(db, params.token);
     return requireFound(plan, 'plan', 'with this cancelToken');
   }
 
   return Router()
     .get('/:token', async (request, response) => {
-      const { id, userId } = await getLinkedPlan(request);
+      const { id, userId, cancelToken } = await getLinkedPlan(request);
       const plan = await getPlan(db, { userId, id, now: clock.now() });
       const businessName = getBusinessName(await getUserRow(db, userId));
+      const pagePath = `${request.baseUrl}/${cancelToken}`;
+      const logoPath = await findLogoPath(db, { userId, pagePath });
       sendPage(
         response,
         <PayLayout
           businessName={businessName}
+          logoPath={logoPath}
           subtitle={`Recurring payment from ${plan.clientName}`}
           isDemo={config.isDemo}
         >
@@ -78,6 +71,9 @@ export function createPlanCancellationRouter(dependencies: Dependencies): Router
           )}
         </PayLayout>,
       );
+    })
+    .get('/:token/logo', async (request, response) => {
+      await sendLogo(db, response, (await getLinkedPlan(request)).userId);
     })
     .post('/:token', async (request, response) => {
       const { id, userId, cancelToken } = await getLinkedPlan(request);

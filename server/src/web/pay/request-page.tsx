@@ -2,9 +2,10 @@ import type { Response } from 'express';
 import type { ReactElement } from 'react';
 import { formatAmount } from '@shared/amounts';
 import type { Dependencies } from '@/dependencies';
+import { INTERVAL_UNITS } from '@/intervals';
 import { getCharge } from '@/modules/charges/charges';
 import { buildConsentText, isConsentRequired } from '@/modules/charges/checkout';
-import { getPaymentRequest, INTERVAL_UNITS } from '@/modules/charges/payment-requests';
+import { getPaymentRequest } from '@/modules/charges/payment-requests';
 import type { Charge, PaymentRequest } from '@/modules/charges/schemas';
 import type { PaymentRequestRow } from '@/modules/charges/tables';
 import { getClientRow } from '@/modules/clients/clients';
@@ -12,7 +13,8 @@ import type { UserRow } from '@/modules/users/tables';
 import { getBusinessName, getUserRow } from '@/modules/users/users';
 import { sendPage } from '../page';
 import { PendingOutcome, Receipt } from './charge-outcomes';
-import { Headline, Outcome, PayLayout } from './layout';
+import { DetailList, Headline, Outcome, PayLayout } from './layout';
+import { findLogoPath } from './logo';
 import { getFrameOrigin, listVaultFrames, PaymentForm, type VaultFrame } from './payment-form';
 
 interface RequestPageProps {
@@ -34,13 +36,12 @@ function RequestSummary({ request }: { request: PaymentRequest }): ReactElement 
             : 'One-time payment'}
         </Headline>
       ) : (
-        <p className="muted">Save a payment method. Nothing is charged today.</p>
+        <div>
+          <h2>Save a payment method</h2>
+          <p className="caption">Nothing is charged today.</p>
+        </div>
       )}
-      {description && (
-        <p className="card" dir="auto">
-          {description}
-        </p>
-      )}
+      {description && <DetailList rows={[{ label: 'For', value: description }]} />}
     </>
   );
 }
@@ -116,10 +117,12 @@ export async function sendRequestPage(
     chargeId ? getCharge(db, { userId, id: chargeId }) : undefined,
   ]);
   const frames = await listVaultFrames(dependencies, { country, currency: 'USD' });
+  const logoPath = await findLogoPath(db, { userId, pagePath: new URL(request.url).pathname });
   sendPage(
     response,
     <PayLayout
       businessName={getBusinessName(owner)}
+      logoPath={logoPath}
       subtitle={`Request for ${request.clientName}`}
       isDemo={config.isDemo}
       summary={request.status === 'open' && <RequestSummary request={request} />}

@@ -2,7 +2,7 @@ import express, { Router, type ErrorRequestHandler, type Response } from 'expres
 import type { Dependencies } from '@/dependencies';
 import { convertToProblem, rejectUnknownRoute } from '@/http/error-handler';
 import { createRefusal, requireFound } from '@/http/problem';
-import { consumeRateLimit, type RateLimit } from '@/http/rate-limit';
+import { consumeRateLimit } from '@/http/rate-limit';
 import { sendDownload } from '@/http/route';
 import { parseInput } from '@/http/validation';
 import { checkOutInvoice, checkOutRequest, type StartPlan } from '@/modules/charges/checkout';
@@ -15,31 +15,18 @@ import { findInvoiceByPayToken } from '@/modules/invoices/invoice-rows';
 import type { InvoiceRow } from '@/modules/invoices/tables';
 import { markInvoiceViewed } from '@/modules/invoices/timeline';
 import { createPlan } from '@/modules/plans/billing';
+import { RATE_LIMITS } from '@/policy';
 import { sendPage } from '../page';
 import { findLastCharge, sendInvoicePage } from './invoice-page';
 import { ProblemPage } from './layout';
+import { sendLogo } from './logo';
 import { createPlanCancellationRouter } from './plan-cancellation';
 import { sendRequestPage } from './request-page';
-
-/** Both limits count for one link. This one stops a link from being used to test stolen cards. */
-const ATTEMPT_LIMIT: RateLimit = {
-  name: 'payment_attempts',
-  maximumCount: 15,
-  windowSeconds: 3_600,
-  userMessage: 'This link allows 15 payment attempts an hour. Please try again later.',
-};
-
-const DOWNLOAD_LIMIT: RateLimit = {
-  name: 'pay_page_downloads',
-  maximumCount: 60,
-  windowSeconds: 3_600,
-  userMessage: 'This link allows 60 downloads an hour. Please try again later.',
-};
 
 const readJsonBody = express.json({ limit: '10kb' });
 
 const startPlan: StartPlan = async (transaction, terms) =>
-  (await createPlan(transaction, terms)).lastRun?.chargeId;
+  (await createPlan(transaction, terms)).lastRun.chargeId;
 
 /** pay.js shows a refusal above the button and keeps the fields. Otherwise it reloads the page. */
 function sendCheckoutResult(response: Response, charge: Charge | null): void {
@@ -59,7 +46,7 @@ async function sendReceiptPdf(
   { userId, chargeId }: { userId: string; chargeId: string | null | undefined },
 ): Promise<void> {
   const id = requireFound(chargeId, 'receipt', 'of this link');
-  await consumeRateLimit(dependencies, DOWNLOAD_LIMIT, id);
+  await consumeRateLimit(dependencies, RATE_LIMITS.linkDownloads, id);
   const content = await renderReceiptPdf(dependencies, { userId, id });
   await sendDownload(response, { fileName: 'Receipt.pdf', content });
 }
@@ -77,13 +64,16 @@ function createInvoiceRouter(dependencies: Dependencies): Router {
     })
     .post('/:token', readJsonBody, async ({ params, body }, response) => {
       const invoice = await getInvoice(params.token);
-      await consumeRateLimit(dependencies, ATTEMPT_LIMIT, invoice.id);
+      await consumeRateLimit(dependencies, RATE_LIMITS.paymentAttempts, invoice.id);
       const input = parseInput(checkoutInputSchema, body);
       sendCheckoutResult(response, await checkOutInvoice(dependencies, invoice, input));
     })
+    .get('/:token/logo', async ({ params }, response) => {
+      await sendLogo(dependencies.db, response, (await getInvoice(params.token)).userId);
+    })
     .get('/:token/pdf', async ({ params }, response) => {
       const invoice = await getInvoice(params.token);
-      await consumeRateLimit(dependencies, DOWNLOAD_LIMIT, invoice.id);
+      await consumeRateLimit(dependencies, RATE_LIMITS.linkDownloads, invoice.id);
       const content = await renderInvoicePdf(dependencies, invoice);
       await sendDownload(response, { fileName: getInvoiceFileName(invoice), content });
     })
@@ -109,9 +99,12 @@ function createRequestRouter(dependencies: Dependencies): Router {
     })
     .post('/:token', readJsonBody, async ({ params, body }, response) => {
       const row = await getRequestRow(params.token);
-      await consumeRateLimit(dependencies, ATTEMPT_LIMIT, row.id);
+      await consumeRateLimit(dependencies, RATE_LIMITS.paymentAttempts, row.id);
       const input = { ...parseInput(checkoutInputSchema, body), startPlan };
       sendCheckoutResult(response, await checkOutRequest(dependencies, row, input));
+    })
+    .get('/:token/logo', async ({ params }, response) => {
+      await sendLogo(dependencies.db, response, (await getRequestRow(params.token)).userId);
     })
     .get('/:token/receipt', async ({ params }, response) => {
       await sendReceiptPdf(dependencies, response, await getRequestRow(params.token));

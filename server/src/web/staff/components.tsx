@@ -23,8 +23,9 @@ export function EmptyState({ title, message }: { title: string; message: string 
 }
 
 interface QueueCardProps {
-  /** Its initials fill the disc. */
+  /** Its initials fill the disc, unless `isAlert` shows a warning mark there. */
   title: string;
+  isAlert?: boolean;
   subtitle?: ReactNode;
   amount?: string;
   badge?: ReactNode;
@@ -36,12 +37,12 @@ interface QueueCardProps {
 
 /** One item that waits for a decision. */
 export function QueueCard(props: QueueCardProps): ReactElement {
-  const { title, subtitle, amount, badge, facts, children } = props;
+  const { title, isAlert, subtitle, amount, badge, facts, children } = props;
   return (
     <article className="card queue-card">
       <div className="queue-card-heading">
-        <span className="disc tone-primary" aria-hidden="true">
-          {getInitials(title)}
+        <span className={isAlert ? 'disc tone-warning' : 'disc tone-primary'} aria-hidden="true">
+          {isAlert ? '!' : getInitials(title)}
         </span>
         <div className="queue-card-title">
           <h2>{title}</h2>

@@ -96,7 +96,7 @@ export function ProtectionRequestCard({ request }: { request: ProtectionRequest 
     >
       <LinePreview invoice={invoice} pdfPath={`${path}/invoice`} />
       <DecisionForm
-        hint="Needed to reject. The owner reads a rejection's reason."
+        hint="Required to reject. The owner reads a rejection's reason."
         choices={[
           {
             label: 'Reject',
