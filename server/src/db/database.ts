@@ -63,25 +63,32 @@ export function runTransaction<Result>(
   pooledDb: PooledDatabase,
   work: (db: Database) => Promise<Result>,
 ): Promise<Result> {
-  return runTransactionWithRead(pooledDb, () => Promise.resolve(), work);
+  return runTransactionSteps(pooledDb, { read: () => Promise.resolve(), work });
 }
 
-/**
- * Runs `read` in the round trip of BEGIN, and passes its result to `work`. `read` must write
- * nothing and await nothing between its statements: they are sent before BEGIN has succeeded.
- */
-export async function runTransactionWithRead<ReadResult, Result>(
+/** A transaction whose first and last statements need no round trip of their own. */
+export interface TransactionSteps<Context, ReadResult, Result> {
+  /** Sent with BEGIN, before it is known to succeed, so it must write nothing. */
+  read(db: Database): Promise<ReadResult>;
+  work(context: Context, readResult: ReadResult): Promise<Result>;
+  /**
+   * Sent with COMMIT. If PostgreSQL rejects it, the transaction rolls back. It must be one prepared
+   * statement, of values that cannot fail to encode: COMMIT does not wait for it.
+   */
+  write?(db: Database, result: Result): Promise<unknown> | undefined;
+}
+
+export async function runTransactionSteps<ReadResult, Result>(
   pooledDb: PooledDatabase,
-  read: (db: Database) => Promise<ReadResult>,
-  work: (db: Database, readResult: ReadResult) => Promise<Result>,
+  steps: TransactionSteps<Database, ReadResult, Result>,
 ): Promise<Result> {
   const client = await pooledDb.$client.connect();
   const db = getConnectionDatabase(client);
   try {
-    const [, readResult] = await Promise.all([client.query('begin'), read(db)]);
-    const result = await work(db, readResult);
+    const [, readResult] = await Promise.all([client.query('begin'), steps.read(db)]);
+    const result = await steps.work(db, readResult);
+    const [, { command }] = await Promise.all([steps.write?.(db, result), client.query('commit')]);
     // PostgreSQL answers COMMIT with ROLLBACK when `work` caught a failed statement.
-    const { command } = await client.query('commit');
     if (command !== 'COMMIT') throw new Error('transaction was aborted by an earlier statement');
     client.release();
     return result;

@@ -1,3 +1,4 @@
+import { sql } from 'drizzle-orm';
 import supertest from 'supertest';
 import { expect } from 'vitest';
 import { postDeposit } from '@dev/scenarios/owners';
@@ -70,4 +71,14 @@ test('returns 401 when the owner is deleted after the session check', async ({ s
   const response = await owner.api.post('/transfers', { ...owner.outbound, amountCents: 100 });
 
   expect(response.body).toMatchObject({ status: 401, code: 'unauthenticated' });
+});
+
+test('moves no money when the key cannot be stored', async ({ server }) => {
+  const owner = await createOwnerWithLinkedBank(server, { availableCents: 500 });
+  await server.db.execute(sql`alter table idempotency_keys add check (key <> 'k')`);
+
+  await owner.api.post('/transfers', { ...owner.outbound, amountCents: 100 }, 'k').expect(500);
+
+  expect(server.takeErrorLogs()).toMatchObject([{ err: { code: '23514' } }]);
+  expect((await owner.getAccount()).availableCents).toBe(500);
 });

@@ -1,16 +1,22 @@
 import { createHash } from 'node:crypto';
 import { and, eq, sql } from 'drizzle-orm';
-import { defineStatement, type Database } from '@/db/database';
+import { defineStatement } from '@/db/database';
 import type { Dependencies } from '@/dependencies';
 import { createUnauthenticatedProblem } from '@/http/authentication';
 import { createRefusal, Problem, type ProblemBody } from '@/http/problem';
-import { runOwnerTransactionWithRead, type OwnerTransaction } from './owner-transaction';
+import { runOwnerTransactionSteps, type OwnerTransaction } from './owner-transaction';
 import { idempotencyKeys } from './tables';
 
 /** A replayed record has passed through JSON, so only its `id` has a known type. */
 interface StoredRecord {
   id: string;
 }
+
+type KeyedRequest = {
+  userId: string;
+  key: string;
+  requestHash: string;
+};
 
 type StoredOutcome = { record: StoredRecord } | { problem: ProblemBody };
 
@@ -41,45 +47,50 @@ const insertKey = defineStatement((db) =>
       userId: sql.placeholder('userId'),
       key: sql.placeholder('key'),
       requestHash: sql.placeholder('requestHash'),
-      outcome: sql.placeholder('outcome'),
+      // Wrapped to bypass the column's encoder: this statement is sent with COMMIT and must not throw.
+      outcome: sql`${sql.placeholder('outcomeJson')}`,
       createdAt: sql.placeholder('now'),
     })
     .prepare('insert_idempotency_key'),
 );
 
+function replayOutcome(
+  request: KeyedRequest,
+  stored: { requestHash: string; outcome: unknown },
+): StoredRecord | Problem {
+  if (stored.requestHash !== request.requestHash) {
+    throw createRefusal({
+      code: 'idempotency_key_reused',
+      detail: `Idempotency-Key ${request.key} was used with a different request`,
+      userMessage: 'This request changed after it was first sent. Please start again.',
+    });
+  }
+  const outcome = stored.outcome as StoredOutcome;
+  return 'problem' in outcome ? new Problem(outcome.problem) : outcome.record;
+}
+
 /** Runs `work` once for each key. The key, the request's hash and the outcome commit with `work`. */
-export function runIdempotently(
+export async function runIdempotently(
   dependencies: Dependencies,
-  request: { userId: string; key: string; requestHash: string },
+  request: KeyedRequest,
   work: (transaction: OwnerTransaction) => Promise<StoredRecord | Problem>,
 ): Promise<StoredRecord | Problem> {
-  const readKey = (db: Database) => selectKey(db).execute(request);
-  return runOwnerTransactionWithRead(
-    dependencies,
-    request.userId,
-    readKey,
-    async (transaction, [stored]) => {
+  const { result } = await runOwnerTransactionSteps(dependencies, request.userId, {
+    read: (db) => selectKey(db).execute(request),
+    async work(transaction, [stored]) {
       // The request was authenticated before the lock, and a deletion may have committed since.
       if (transaction.owner.deletedAt) {
         throw createUnauthenticatedProblem(`userId ${request.userId} is deleted`);
       }
-      if (stored && stored.requestHash !== request.requestHash) {
-        throw createRefusal({
-          code: 'idempotency_key_reused',
-          detail: `Idempotency-Key ${request.key} was used with a different request`,
-          userMessage: 'This request changed after it was first sent. Please start again.',
-        });
-      }
-      if (stored) {
-        const outcome = stored.outcome as StoredOutcome;
-        return 'problem' in outcome ? new Problem(outcome.problem) : outcome.record;
-      }
+      if (stored) return { result: replayOutcome(request, stored) };
 
       const result = await work(transaction);
       const outcome: StoredOutcome =
         result instanceof Problem ? { problem: result.body } : { record: result };
-      await insertKey(transaction.db).execute({ ...request, outcome, now: transaction.now });
-      return result;
+      const newKey = { ...request, outcomeJson: JSON.stringify(outcome), now: transaction.now };
+      return { result, newKey };
     },
-  );
+    write: (db, { newKey }) => newKey && insertKey(db).execute(newKey),
+  });
+  return result;
 }

@@ -1,7 +1,13 @@
 import { eq, sql } from 'drizzle-orm';
 import type { Config } from '@/config';
 import { getLocalDate } from '@/dates';
-import { defineStatement, getOnlyRow, runTransactionWithRead, type Database } from '@/db/database';
+import {
+  defineStatement,
+  getOnlyRow,
+  runTransactionSteps,
+  type Database,
+  type TransactionSteps,
+} from '@/db/database';
 import type { Dependencies } from '@/dependencies';
 import { users, type UserRow } from '@/modules/users/tables';
 
@@ -40,27 +46,26 @@ export function runOwnerTransaction<Result>(
   userId: string,
   work: (transaction: OwnerTransaction) => Promise<Result>,
 ): Promise<Result> {
-  return runOwnerTransactionWithRead(dependencies, userId, () => Promise.resolve(), work);
+  return runOwnerTransactionSteps(dependencies, userId, { read: () => Promise.resolve(), work });
 }
 
 /**
- * Sends the one statement of `read` in the lock's round trip. PostgreSQL starts it after the lock is
+ * `steps.read` is one statement, sent behind the lock's. PostgreSQL starts it after the lock is
  * granted, so it sees what the previous holder committed.
  */
-export function runOwnerTransactionWithRead<ReadResult, Result>(
+export function runOwnerTransactionSteps<ReadResult, Result>(
   { db: pooledDb, clock, config }: TransactionDependencies,
   userId: string,
-  read: (db: Database) => Promise<ReadResult>,
-  work: (transaction: OwnerTransaction, readResult: ReadResult) => Promise<Result>,
+  steps: TransactionSteps<OwnerTransaction, ReadResult, Result>,
 ): Promise<Result> {
-  return runTransactionWithRead(
-    pooledDb,
-    (db) => Promise.all([lockOwner(db).execute({ userId }), read(db)]),
-    (db, [ownerRows, readResult]) => {
+  return runTransactionSteps(pooledDb, {
+    ...steps,
+    read: (db) => Promise.all([lockOwner(db).execute({ userId }), steps.read(db)]),
+    work(db, [ownerRows, readResult]) {
       const owner = getOnlyRow(ownerRows);
       const now = clock.now();
       const today = getLocalDate(now, owner.timeZone);
-      return work({ [OWNER_LOCK]: true, db, config, userId, owner, now, today }, readResult);
+      return steps.work({ [OWNER_LOCK]: true, db, config, userId, owner, now, today }, readResult);
     },
-  );
+  });
 }
