@@ -19,7 +19,7 @@ test('an owner forms an LLC, staff approve it, and the EIN arrives', async ({ pa
     await pressButton(page, 'Continue');
   }
   await pressButton(page, 'Submit filing');
-  await expectText(page, 'Your filing is submitted.');
+  await expectText(page, 'Filing submitted');
 
   const staffPage = await context.newPage();
   await signInToConsole(staffPage);

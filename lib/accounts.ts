@@ -9,6 +9,11 @@ export function formatSyncTime({ lastSyncedAt }: Account): string {
     : i18n.t('accounts.linked.neverSynced');
 }
 
+/** The money that is held for transfers and bills which have not settled. */
+export function calculateOutgoingCents(account: Account): number {
+  return account.balanceCents - account.availableCents - account.setAsideCents;
+}
+
 /** Lists `YYYY-MM` from the month of `today` back to the month of `openedOn`. */
 export function listStatementMonths(openedOn: string, today: string): string[] {
   const monthCount = moment(today)

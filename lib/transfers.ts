@@ -1,6 +1,5 @@
 import type { Tone } from '@/constants/tones';
-import { formatAmount } from '@/shared/amounts';
-import type { Account, ArrivalEstimate, Transfer } from './api/generated';
+import type { ArrivalEstimate, Transfer } from './api/generated';
 import { formatShortDate } from './dates';
 import { i18n } from './i18n';
 
@@ -26,21 +25,5 @@ export function formatArrival(estimate: ArrivalEstimate | undefined): string {
   return i18n.t('transfers.dateRange', {
     earliest: formatShortDate(estimate.earliestArrivalOn),
     latest: formatShortDate(estimate.latestArrivalOn),
-  });
-}
-
-/** Returns why the server would refuse a transfer from `source`, judged by the last known state. */
-export function findTransferProblem(
-  source: Account,
-  amountCents: number | null,
-  isScheduled: boolean,
-): string | undefined {
-  if (source.status === 'frozen') return i18n.t('transfers.form.frozen');
-  if (isScheduled) return undefined;
-  if (source.needsReconnect)
-    return i18n.t('transfers.form.reconnect', { name: source.institution });
-  if (amountCents === null || amountCents <= source.availableCents) return undefined;
-  return i18n.t('transfers.form.insufficientFunds', {
-    amount: formatAmount(source.availableCents),
   });
 }

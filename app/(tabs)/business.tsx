@@ -1,20 +1,21 @@
 import { useQuery } from '@tanstack/react-query';
-import { router, useIsFocused } from 'expo-router';
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FormationInvitation } from '@/components/business/formation-invitation';
 import { PlannedTools } from '@/components/business/planned-tools';
 import { FormationCard } from '@/components/formations/formation-card';
+import { SettingsButton } from '@/components/settings/settings-button';
 import { ListGroup } from '@/components/ui/card';
 import { TabHeader } from '@/components/ui/header';
 import { IconDisc } from '@/components/ui/icon';
-import { IconButton } from '@/components/ui/icon-button';
 import { ListRow } from '@/components/ui/list-row';
 import { QueryFallback, StaleNotice } from '@/components/ui/query-status';
 import { Screen } from '@/components/ui/screen';
 import { SectionHeader } from '@/components/ui/section-header';
 import { ListSkeleton } from '@/components/ui/skeleton';
 import { useCurrentUser } from '@/hooks/use-current-user';
+import { useRefetchOnFocus } from '@/hooks/use-refetch-on-focus';
 import type { FormationSummary } from '@/lib/api/generated';
 import { listFormationsOptions } from '@/lib/api/generated/@tanstack/react-query.gen';
 import { LIMITS } from '@/shared/limits';
@@ -43,21 +44,12 @@ function Companies({ formations }: { formations: FormationSummary[] }): ReactEle
 export default function BusinessScreen(): ReactElement {
   const { t } = useTranslation();
   const { data: user } = useCurrentUser();
-  // A tab stays mounted, so it refetches on focus to match a tracker that has moved on.
-  const query = useQuery({
-    ...listFormationsOptions({ query: { limit: LIMITS.pageRowCount } }),
-    subscribed: useIsFocused(),
-    staleTime: 0,
-  });
+  const query = useQuery(listFormationsOptions({ query: { limit: LIMITS.pageRowCount } }));
+  useRefetchOnFocus(query);
 
   const header = (
     <TabHeader title={t('common.tabs.business')} eyebrow={user?.businessName ?? user?.legalName}>
-      <IconButton
-        icon="settings"
-        variant="surface"
-        label={t('settings.title')}
-        onPress={() => router.push('/settings')}
-      />
+      <SettingsButton variant="surface" />
     </TabHeader>
   );
   return (

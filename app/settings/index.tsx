@@ -51,6 +51,7 @@ function HelpRows(): ReactElement {
         leading={<IconDisc name="support-agent" />}
         title={t('common.contactSupport')}
         subtitle={supportEmail}
+        subtitleLineCount={1}
         onPress={contactSupport}
       />
       {LEGAL_PAGES.map(({ page, icon }) => (
@@ -85,7 +86,7 @@ export default function SettingsScreen(): ReactElement {
         {user?.kycStatus === 'approved' && !hasUnseenResult && (
           <ListRow
             leading={<IconDisc name="link" />}
-            title={t('settings.linkedBanks')}
+            title={t('accounts.linked.title')}
             onPress={() => router.push('/accounts/linked')}
           />
         )}

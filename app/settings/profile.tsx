@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ProfileForm } from '@/components/settings/profile-form';
+import { FallbackScreen } from '@/components/ui/fallback-screen';
 import { StackHeader } from '@/components/ui/header';
-import { QueryFallback } from '@/components/ui/query-status';
-import { Screen } from '@/components/ui/screen';
 import { ListSkeleton } from '@/components/ui/skeleton';
 import { useCurrentUser } from '@/hooks/use-current-user';
 
@@ -12,8 +11,10 @@ export default function ProfileScreen(): ReactElement {
   const query = useCurrentUser();
   if (query.data) return <ProfileForm user={query.data} />;
   return (
-    <Screen header={<StackHeader title={t('settings.profile.title')} />}>
-      <QueryFallback query={query} skeleton={<ListSkeleton />} />
-    </Screen>
+    <FallbackScreen
+      header={<StackHeader title={t('settings.profile.title')} />}
+      query={query}
+      skeleton={<ListSkeleton />}
+    />
   );
 }

@@ -8,8 +8,9 @@ import { StaleNotice, type QueryState } from '@/components/ui/query-status';
 import { ScreenFrame } from '@/components/ui/screen';
 import { SearchField } from '@/components/ui/search-field';
 import { useActivityFilter } from '@/hooks/accounts/use-activity-filter';
-import { useExportAction } from '@/hooks/accounts/use-export-action';
+import { useTransactionExport } from '@/hooks/accounts/use-transaction-export';
 import { usePagedQuery } from '@/hooks/use-paged-query';
+import { useRefetchOnFocus } from '@/hooks/use-refetch-on-focus';
 import type { Account, Transaction } from '@/lib/api/generated';
 import { listTransactionsInfiniteOptions } from '@/lib/api/generated/@tanstack/react-query.gen';
 import { formatDay } from '@/lib/dates';
@@ -31,7 +32,7 @@ export function AccountDetail({ account, accountQuery }: AccountDetailProps): Re
   const { t } = useTranslation();
   const isOffline = useIsOffline();
   const filter = useActivityFilter();
-  const exportAction = useExportAction(account, filter);
+  const transactionExport = useTransactionExport(account, filter);
   const [isSearching, setIsSearching] = useState(false);
   const [selectedTransaction, setSelectedTransaction] = useState<Transaction | null>(null);
   const transactionsQuery = usePagedQuery({
@@ -40,6 +41,8 @@ export function AccountDetail({ account, accountQuery }: AccountDetailProps): Re
     // Offline, the rows of the previous filter would stay and pass for the result.
     placeholderData: (previousData) => (isOffline ? undefined : previousData),
   });
+
+  useRefetchOnFocus(transactionsQuery);
 
   function toggleSearch(): void {
     filter.update({ searchText: '' });
@@ -68,7 +71,7 @@ export function AccountDetail({ account, accountQuery }: AccountDetailProps): Re
           onChangeText={(searchText) => filter.update({ searchText })}
         />
       ) : (
-        <Summary account={account} exportAction={exportAction} />
+        <Summary account={account} exportAction={transactionExport.action} />
       )}
       <ActivityFilters filter={filter} />
     </>
@@ -109,6 +112,7 @@ export function AccountDetail({ account, accountQuery }: AccountDetailProps): Re
         transaction={selectedTransaction}
         onClose={() => setSelectedTransaction(null)}
       />
+      {transactionExport.sheet}
     </ScreenFrame>
   );
 }

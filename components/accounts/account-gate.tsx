@@ -32,7 +32,7 @@ export function AccountGate({ feature, children }: AccountGateProps): ReactEleme
       title={t(`${feature}.needsAccount.title`)}
       body={t(`${feature}.needsAccount.body`)}
       action={{
-        label: t('home.empty.open'),
+        label: t('accounts.empty.open'),
         onPress: () => router.push('/accounts/new?choice=open'),
       }}
     />

@@ -5,7 +5,6 @@ import { AmountText } from '@/components/ui/amount-text';
 import { Badge } from '@/components/ui/badge';
 import { IconDisc } from '@/components/ui/icon';
 import { ListRow } from '@/components/ui/list-row';
-import { formatSyncTime } from '@/lib/accounts';
 import type { Account } from '@/lib/api/generated';
 import { addAccountMask, getAccountTitle } from '@/shared/account-names';
 
@@ -17,7 +16,7 @@ export function AccountIcon({ account }: { account: Account }): ReactElement {
   );
 }
 
-export function AccountBadge({ account }: { account: Account }): ReactElement | null {
+function AccountBadge({ account }: { account: Account }): ReactElement | null {
   const { t } = useTranslation();
   if (account.needsReconnect)
     return <Badge label={t('accounts.linked.reconnect')} tone="warning" />;
@@ -38,16 +37,12 @@ export function AccountRow({
   account: Account;
   onPress?(): void;
 }): ReactElement {
-  const { kind, name, institution, last4 } = account;
+  const { t } = useTranslation();
+  const { kind, name, last4 } = account;
   return (
     <ListRow
       title={getAccountTitle(account)}
-      subtitle={
-        kind === 'linked'
-          ? `${addAccountMask(name, last4)}\n${formatSyncTime(account)}`
-          : addAccountMask(institution, last4)
-      }
-      subtitleLineCount={4}
+      subtitle={addAccountMask(kind === 'linked' ? name : t('common.appName'), last4)}
       leading={<AccountIcon account={account} />}
       trailing={
         <>

@@ -2,43 +2,41 @@ import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AmountHero } from '@/components/ui/amount-hero';
-import { Notice } from '@/components/ui/notice';
 import { QuickActions, type QuickAction } from '@/components/ui/quick-actions';
 import { useShareDownload } from '@/hooks/use-share-download';
-import { useSupport } from '@/hooks/use-support';
+import { calculateOutgoingCents } from '@/lib/accounts';
 import type { Account } from '@/lib/api/generated';
+import { i18n } from '@/lib/i18n';
 import { useIsOffline } from '@/lib/stores/connection';
 import { formatAmount } from '@/shared/amounts';
+import { AccountAlert } from './account-alert';
 import { AccountNumbers } from './account-numbers';
 import { StatementSheet } from './statement-sheet';
 
-function FrozenNotice(): ReactElement {
-  const { t } = useTranslation();
-  const { contactSupport } = useSupport();
-  return (
-    <Notice
-      tone="error"
-      icon="lock"
-      title={t('accounts.detail.frozenTitle')}
-      body={t('accounts.detail.frozenBody')}
-      action={{ label: t('common.contactSupport'), onPress: contactSupport }}
-    />
-  );
+/** "Balance $8,705.00", then the parts of it that cannot be spent. */
+function describeBalance(account: Account): string {
+  const { balanceCents, setAsideCents } = account;
+  const outgoingCents = calculateOutgoingCents(account);
+  const parts = [
+    setAsideCents > 0 && i18n.t('accounts.setAsideAmount', { amount: formatAmount(setAsideCents) }),
+    outgoingCents > 0 && i18n.t('accounts.outgoingAmount', { amount: formatAmount(outgoingCents) }),
+  ].filter(Boolean);
+  const balance = i18n.t('accounts.detail.balanceCaption', { balance: formatAmount(balanceCents) });
+  return parts.length > 0 ? `${balance}\n${parts.join(' · ')}` : balance;
+}
+
+export interface AccountSummaryProps {
+  account: Account;
+  exportAction: QuickAction;
 }
 
 /** The top of the Paidwick account's screen. */
-export function InternalSummary({
-  account,
-  exportAction,
-}: {
-  account: Account;
-  exportAction: QuickAction;
-}): ReactElement {
+export function InternalSummary({ account, exportAction }: AccountSummaryProps): ReactElement {
   const { t } = useTranslation();
   const isOffline = useIsOffline();
   const statement = useShareDownload();
   const [isChoosingMonth, setIsChoosingMonth] = useState(false);
-  const { id, status, availableCents, balanceCents, setAsideCents } = account;
+  const { id, status, availableCents } = account;
 
   function shareStatement(month: string): void {
     statement.mutate({
@@ -48,36 +46,15 @@ export function InternalSummary({
     });
   }
 
-  if (status === 'opening') {
-    return (
-      <Notice
-        icon="hourglass-top"
-        title={t('accounts.setup.open.pendingTitle')}
-        body={t('accounts.setup.open.pendingBody')}
-      />
-    );
-  }
+  if (status === 'opening') return <AccountAlert account={account} />;
   return (
     <>
       <AmountHero
         label={t('accounts.available')}
         amountCents={availableCents}
-        caption={t(
-          setAsideCents > 0 ? 'accounts.detail.goalsCaption' : 'accounts.detail.balanceCaption',
-          {
-            balance: formatAmount(balanceCents),
-            setAside: formatAmount(setAsideCents),
-          },
-        )}
+        caption={describeBalance(account)}
       />
-      {status === 'frozen' && <FrozenNotice />}
-      {availableCents < 0 && (
-        <Notice
-          tone="warning"
-          title={t('accounts.detail.negativeTitle', { amount: formatAmount(-availableCents) })}
-          body={t('accounts.detail.negativeBody')}
-        />
-      )}
+      <AccountAlert account={account} />
       <QuickActions
         actions={[
           {

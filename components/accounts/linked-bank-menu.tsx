@@ -1,12 +1,12 @@
-import { useMutation } from '@tanstack/react-query';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConfirmSheet } from '@/components/ui/confirm-sheet';
 import { MenuSheet, type MenuItem } from '@/components/ui/menu-sheet';
 import { useAccounts } from '@/hooks/accounts/use-accounts';
 import { useLinkedBankActions } from '@/hooks/accounts/use-linked-bank-actions';
-import type { Account } from '@/lib/api/generated';
-import { removeLinkedAccountMutation } from '@/lib/api/generated/@tanstack/react-query.gen';
+import { useConfirmation } from '@/hooks/use-confirmation';
+import { formatSyncTime } from '@/lib/accounts';
+import { removeLinkedAccount, type Account } from '@/lib/api/generated';
 import { useIsOffline } from '@/lib/stores/connection';
 import { showToast } from '@/lib/stores/toast';
 import { formatAccountName } from '@/shared/account-names';
@@ -30,34 +30,28 @@ export function LinkedBankMenu({
   const isDisabled = useIsOffline();
   const actions = useLinkedBankActions(account);
   const needsPayouts = useAccounts().data?.every(({ kind }) => kind === 'linked');
-  const [isConfirming, setIsConfirming] = useState(false);
-  const removal = useMutation({
-    ...removeLinkedAccountMutation(),
+  const removal = useConfirmation({
+    sendRequest: () => removeLinkedAccount({ path: { id: account.id } }),
     onSuccess() {
-      setIsConfirming(false);
       showToast(t('accounts.linked.removed'));
       onRemoved?.();
     },
   });
 
-  function confirmRemoval(): void {
-    removal.reset();
-    setIsConfirming(true);
-  }
-
-  const name = formatAccountName(account);
   const items: MenuItem[] = [
     ...extraItems,
     account.needsReconnect
       ? {
           icon: 'link',
           label: t('accounts.linked.reconnect'),
+          description: formatSyncTime(account),
           isDisabled,
           onPress: actions.reconnectAccount,
         }
       : {
           icon: 'sync',
           label: t('accounts.linked.sync'),
+          description: formatSyncTime(account),
           isDisabled,
           onPress: actions.syncAccount,
         },
@@ -75,21 +69,18 @@ export function LinkedBankMenu({
     label: t('accounts.linked.remove'),
     isDestructive: true,
     isDisabled,
-    onPress: confirmRemoval,
+    onPress: removal.openSheet,
   });
 
   return (
     <>
-      <MenuSheet {...sheet} title={name} items={items} />
+      <MenuSheet {...sheet} title={formatAccountName(account)} items={items} />
       <ConfirmSheet
-        isOpen={isConfirming}
-        title={t('accounts.linked.removeTitle', { name })}
+        {...removal.sheetProps}
+        title={t('accounts.linked.removeTitle', { name: account.institution })}
         body={t('accounts.linked.removeBody')}
         confirmLabel={t('accounts.linked.remove')}
         isDestructive
-        request={removal}
-        onConfirm={() => removal.mutate({ path: { id: account.id } })}
-        onClose={() => setIsConfirming(false)}
       />
     </>
   );

@@ -3,28 +3,22 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AmountHero } from '@/components/ui/amount-hero';
 import { Badge } from '@/components/ui/badge';
-import { Notice } from '@/components/ui/notice';
-import { QuickActions, type QuickAction } from '@/components/ui/quick-actions';
+import { QuickActions } from '@/components/ui/quick-actions';
 import { useLinkedBankActions } from '@/hooks/accounts/use-linked-bank-actions';
 import { formatSyncTime } from '@/lib/accounts';
-import type { Account } from '@/lib/api/generated';
 import { goBack } from '@/lib/navigation';
 import { useIsOffline } from '@/lib/stores/connection';
 import { addAccountMask } from '@/shared/account-names';
 import { formatAmount } from '@/shared/amounts';
+import { AccountAlert } from './account-alert';
+import type { AccountSummaryProps } from './internal-summary';
 import { LinkedBankMenu } from './linked-bank-menu';
 
 /** The top of a linked bank's screen. */
-export function LinkedSummary({
-  account,
-  exportAction,
-}: {
-  account: Account;
-  exportAction: QuickAction;
-}): ReactElement {
+export function LinkedSummary({ account, exportAction }: AccountSummaryProps): ReactElement {
   const { t } = useTranslation();
   const isOffline = useIsOffline();
-  const { isSyncing, syncAccount, reconnectAccount } = useLinkedBankActions(account);
+  const { isSyncing, syncAccount } = useLinkedBankActions(account);
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const cannotRead = isOffline || account.needsReconnect;
   return (
@@ -45,14 +39,7 @@ export function LinkedSummary({
         />
         {account.isPayoutAccount && <Badge label={t('accounts.linked.payouts')} tone="primary" />}
       </AmountHero>
-      {account.needsReconnect && (
-        <Notice
-          tone="warning"
-          title={t('accounts.linked.reconnectTitle')}
-          body={t('accounts.linked.reconnectBody')}
-          action={{ label: t('accounts.linked.reconnect'), onPress: reconnectAccount }}
-        />
-      )}
+      <AccountAlert account={account} />
       <QuickActions
         actions={[
           {

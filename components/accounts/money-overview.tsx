@@ -8,6 +8,7 @@ import { QuickActions } from '@/components/ui/quick-actions';
 import { SectionHeader } from '@/components/ui/section-header';
 import type { Account } from '@/lib/api/generated';
 import { useIsOffline } from '@/lib/stores/connection';
+import { AccountAlert } from './account-alert';
 import { AccountCard } from './account-card';
 import { AccountRow } from './account-row';
 
@@ -23,6 +24,7 @@ function PaidwickAccount({ account }: { account: Account }): ReactElement {
   return (
     <>
       <AccountCard account={account} />
+      <AccountAlert account={account} />
       <QuickActions
         actions={[
           {
@@ -45,7 +47,7 @@ function PaidwickAccount({ account }: { account: Account }): ReactElement {
           },
           {
             icon: 'savings',
-            label: t('accounts.money.newGoal'),
+            label: t('goals.newGoal'),
             isDisabled,
             onPress: () => router.push('/goals/new'),
           },

@@ -38,6 +38,7 @@ export function TransactionSheet({
     openRecord(link);
   }
 
+  const direction = t(`accounts.activity.directions.${amountCents > 0 ? 'in' : 'out'}`);
   const footer = target && (
     <Button
       label={t(`accounts.transaction.open.${target.type}`)}
@@ -48,7 +49,9 @@ export function TransactionSheet({
   return (
     <Sheet isOpen title={description} onClose={onClose} footer={footer}>
       <AmountHero
-        label={t(`accounts.activity.directions.${amountCents > 0 ? 'in' : 'out'}`)}
+        label={
+          transaction.type === 'goal_sweep' ? t('accounts.transaction.withinAccount') : direction
+        }
         amountCents={Math.abs(amountCents)}
       >
         <Badge
@@ -58,7 +61,7 @@ export function TransactionSheet({
       </AmountHero>
       {failureReason ? <Notice tone="error" body={failureReason} /> : null}
       <Card>
-        <SummaryRow label={t('accounts.transaction.date')} value={formatDateTime(occurredAt)} />
+        <SummaryRow label={t('transfers.date')} value={formatDateTime(occurredAt)} />
         {postedAt !== null && postedAt !== occurredAt && (
           <SummaryRow
             label={t('accounts.transaction.completed')}

@@ -1,9 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { BrandMark } from './brand-mark';
+import { WelcomePicture } from './welcome-picture';
 
 const BENEFITS = [
   { key: 'invoices', icon: 'verified-user' },
@@ -11,16 +13,23 @@ const BENEFITS = [
   { key: 'company', icon: 'business-center' },
 ] as const;
 
+// The picture is left out where it would push the email field off the screen.
+const MINIMUM_PICTURE_LAYOUT_HEIGHT = 720;
+
 export function WelcomeHero(): ReactElement {
   const { t } = useTranslation();
+  const { height, fontScale } = useWindowDimensions();
+  const { top, bottom } = useSafeAreaInsets();
+  const hasPicture = (height - top - bottom) / fontScale >= MINIMUM_PICTURE_LAYOUT_HEIGHT;
   return (
-    <View className="mt-3 grow justify-between gap-6 rounded-[20px] bg-hero p-5 pb-6">
+    <View className="mt-3 grow justify-between gap-5 rounded-[20px] bg-hero p-5 pb-6">
       <View className="-ml-3 -mt-1 flex-row items-center">
         <BrandMark size={44} />
         <Text variant="heading" color="on-hero" className="font-inter-extrabold">
           {t('common.appName')}
         </Text>
       </View>
+      {hasPicture && <WelcomePicture />}
       <View className="gap-3">
         <Text
           role="heading"

@@ -1,5 +1,4 @@
 import { useMutation } from '@tanstack/react-query';
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FormError, FormTextField } from '@/components/ui/form-fields';
@@ -14,24 +13,30 @@ import { parseAccountAtBiller } from '@/shared/bills';
 interface AddPayeeSheetProps {
   biller: Biller;
   isOpen: boolean;
+  onAdded(payee: Payee): void;
   onClose(): void;
 }
 
 /** Keeps what was typed while it is closed. Key it by the biller's id. */
-export function AddPayeeSheet({ biller, isOpen, onClose }: AddPayeeSheetProps): ReactElement {
+export function AddPayeeSheet({
+  biller,
+  isOpen,
+  onAdded,
+  onClose,
+}: AddPayeeSheetProps): ReactElement {
   const { t } = useTranslation();
   const form = useAppForm({ accountAtBiller: '', nickname: '' });
   const creation = useMutation(createPayeeMutation());
 
-  function startPayment(payee: Payee): void {
+  function finishAdding(payee: Payee): void {
     onClose();
-    router.replace(`/bills/pay?payeeId=${payee.id}`);
+    onAdded(payee);
   }
 
   const savePayee = form.handleSubmit((values) =>
     creation.mutate(
       { body: { ...values, billerId: biller.id } },
-      { onSuccess: startPayment, onError: (error) => showRequestError(form, error) },
+      { onSuccess: finishAdding, onError: (error) => showRequestError(form, error) },
     ),
   );
 

@@ -12,11 +12,12 @@ import { SearchField } from '@/components/ui/search-field';
 import { ListSkeleton } from '@/components/ui/skeleton';
 import { Text } from '@/components/ui/text';
 import { useDebouncedValue } from '@/hooks/use-debounced-value';
-import type { Biller } from '@/lib/api/generated';
+import type { Biller, Payee } from '@/lib/api/generated';
 import { searchBillersOptions } from '@/lib/api/generated/@tanstack/react-query.gen';
 import { BILLER_CATEGORIES, BILLER_RESULT_COUNT, type BillerCategory } from '@/shared/bills';
 import { AddPayeeSheet } from './add-payee-sheet';
 import { CategoryIcon } from './category-icon';
+import { SavedPayees } from './saved-payees';
 
 const FILTERS = ['all', ...BILLER_CATEGORIES] as const;
 const SEARCH_DELAY_MS = 150;
@@ -62,14 +63,18 @@ function BillerResults({ billers, onSelect, onReset }: BillerResultsProps): Reac
   );
 }
 
-export function BillerSearch({
-  initialCategory,
-}: {
-  initialCategory?: BillerCategory;
-}): ReactElement {
+interface BillerSearchProps {
+  title: string;
+  /** Limits the search to one category, and lists the owner's payees in it first. */
+  category?: BillerCategory;
+  /** Called with a saved payee, or with one that the owner has just added. */
+  onSelectPayee(payee: Payee): void;
+}
+
+export function BillerSearch({ title, category, onSelectPayee }: BillerSearchProps): ReactElement {
   const { t } = useTranslation();
   const [searchText, setSearchText] = useState('');
-  const [filter, setFilter] = useState<(typeof FILTERS)[number]>(initialCategory ?? 'all');
+  const [filter, setFilter] = useState<(typeof FILTERS)[number]>(category ?? 'all');
   const [selection, setSelection] = useState<{ biller: Biller; isOpen: boolean } | null>(null);
   const query = useDebouncedValue(searchText.trim(), SEARCH_DELAY_MS);
   const search = useQuery({
@@ -85,24 +90,26 @@ export function BillerSearch({
 
   function resetSearch(): void {
     setSearchText('');
-    setFilter('all');
+    setFilter(category ?? 'all');
   }
 
   const header = (
     <>
-      <StackHeader title={t('bills.search.title')} />
+      <StackHeader title={title} />
       <View className="gap-3 px-5 pb-3">
         <SearchField
           label={t('bills.search.label')}
           value={searchText}
           onChangeText={setSearchText}
-          autoFocus={!initialCategory}
+          autoFocus={!category}
         />
-        <Chips
-          options={FILTERS.map((value) => ({ value, label: t(`bills.categories.${value}`) }))}
-          value={filter}
-          onChange={(value) => setFilter(value)}
-        />
+        {!category && (
+          <Chips
+            options={FILTERS.map((value) => ({ value, label: t(`bills.categories.${value}`) }))}
+            value={filter}
+            onChange={(value) => setFilter(value)}
+          />
+        )}
       </View>
     </>
   );
@@ -110,13 +117,19 @@ export function BillerSearch({
     <>
       <QueryScreen query={search} header={header} skeleton={<ListSkeleton rowCount={8} />}>
         {({ items }) => (
-          <BillerResults billers={items} onSelect={selectBiller} onReset={resetSearch} />
+          <>
+            {category && query === '' && (
+              <SavedPayees category={category} onSelect={onSelectPayee} />
+            )}
+            <BillerResults billers={items} onSelect={selectBiller} onReset={resetSearch} />
+          </>
         )}
       </QueryScreen>
       {selection && (
         <AddPayeeSheet
           key={selection.biller.id}
           {...selection}
+          onAdded={onSelectPayee}
           onClose={() => setSelection({ ...selection, isOpen: false })}
         />
       )}

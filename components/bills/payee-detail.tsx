@@ -1,6 +1,5 @@
-import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Badge } from '@/components/ui/badge';
@@ -12,12 +11,10 @@ import { PagedList } from '@/components/ui/paged-list';
 import { ScreenFrame } from '@/components/ui/screen';
 import { SectionHeader } from '@/components/ui/section-header';
 import { Text } from '@/components/ui/text';
+import { useConfirmation } from '@/hooks/use-confirmation';
 import { usePagedQuery } from '@/hooks/use-paged-query';
-import type { Payee } from '@/lib/api/generated';
-import {
-  listBillPaymentsInfiniteOptions,
-  removePayeeMutation,
-} from '@/lib/api/generated/@tanstack/react-query.gen';
+import { removePayee, type Payee } from '@/lib/api/generated';
+import { listBillPaymentsInfiniteOptions } from '@/lib/api/generated/@tanstack/react-query.gen';
 import { goBack } from '@/lib/navigation';
 import { useIsOffline } from '@/lib/stores/connection';
 import { showToast } from '@/lib/stores/toast';
@@ -44,20 +41,14 @@ function PayeeHeading({ payee }: { payee: Payee }): ReactElement {
 export function PayeeDetail({ payee }: { payee: Payee }): ReactElement {
   const { t } = useTranslation();
   const isOffline = useIsOffline();
-  const [isConfirmingRemoval, setIsConfirmingRemoval] = useState(false);
-  const removal = useMutation(removePayeeMutation());
   const payments = usePagedQuery(listBillPaymentsInfiniteOptions({ query: { payeeId: payee.id } }));
-
-  function closeRemovalSheet(): void {
-    setIsConfirmingRemoval(false);
-    removal.reset();
-  }
-
-  function finishRemoval(): void {
-    setIsConfirmingRemoval(false);
-    showToast(t('bills.payee.removed'));
-    goBack();
-  }
+  const removal = useConfirmation({
+    sendRequest: () => removePayee({ path: { id: payee.id } }),
+    onSuccess() {
+      showToast(t('bills.payee.removed'));
+      goBack();
+    },
+  });
 
   const header = (
     <StackHeader title={t('bills.payee.title')}>
@@ -66,7 +57,7 @@ export function PayeeDetail({ payee }: { payee: Payee }): ReactElement {
           icon="delete-outline"
           label={t('bills.payee.remove')}
           isDisabled={isOffline}
-          onPress={() => setIsConfirmingRemoval(true)}
+          onPress={removal.openSheet}
         />
       )}
     </StackHeader>
@@ -93,14 +84,11 @@ export function PayeeDetail({ payee }: { payee: Payee }): ReactElement {
         empty={<Text color="muted">{t('bills.noPayments')}</Text>}
       />
       <ConfirmSheet
-        isOpen={isConfirmingRemoval}
+        {...removal.sheetProps}
         title={t('bills.payee.removeTitle', { name: payee.name })}
         body={t('bills.payee.removeBody')}
         confirmLabel={t('bills.payee.remove')}
         isDestructive
-        request={removal}
-        onConfirm={() => removal.mutate({ path: { id: payee.id } }, { onSuccess: finishRemoval })}
-        onClose={closeRemovalSheet}
       />
     </ScreenFrame>
   );

@@ -1,9 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
+import { FallbackScreen } from '@/components/ui/fallback-screen';
 import { StackHeader } from '@/components/ui/header';
-import { QueryFallback } from '@/components/ui/query-status';
-import { Screen } from '@/components/ui/screen';
-import { DetailSkeleton } from '@/components/ui/skeleton';
 import type { Payee } from '@/lib/api/generated';
 import { getPayeeOptions, listPayeesOptions } from '@/lib/api/generated/@tanstack/react-query.gen';
 import { queryClient } from '@/lib/api/query-client';
@@ -22,10 +20,9 @@ export function PayeeLoader({ id, children }: PayeeLoaderProps): ReactElement {
         .getQueryData(listPayeesOptions().queryKey)
         ?.items.find((payee) => payee.id === id),
   });
-  if (query.data) return children(query.data);
-  return (
-    <Screen header={<StackHeader />}>
-      <QueryFallback query={query} skeleton={<DetailSkeleton />} />
-    </Screen>
+  return query.data ? (
+    children(query.data)
+  ) : (
+    <FallbackScreen header={<StackHeader />} query={query} />
   );
 }

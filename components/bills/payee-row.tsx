@@ -4,7 +4,7 @@ import { ListRow } from '@/components/ui/list-row';
 import type { Payee } from '@/lib/api/generated';
 import { CategoryIcon } from './category-icon';
 
-export function PayeeRow({ payee, onPress }: { payee: Payee; onPress?(): void }): ReactElement {
+export function PayeeRow({ payee, onPress }: { payee: Payee; onPress(): void }): ReactElement {
   const { t } = useTranslation();
   const { name, nickname, billerName, accountAtBiller, category } = payee;
   return (

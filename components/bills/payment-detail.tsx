@@ -1,23 +1,20 @@
-import { useMutation, useQuery } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 import { router } from 'expo-router';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AmountHero } from '@/components/ui/amount-hero';
 import { Button } from '@/components/ui/button';
-import { Card } from '@/components/ui/card';
 import { ConfirmSheet } from '@/components/ui/confirm-sheet';
 import { StackHeader } from '@/components/ui/header';
 import { Notice } from '@/components/ui/notice';
 import { QueryScreen } from '@/components/ui/query-screen';
-import type { BillPayment } from '@/lib/api/generated';
-import {
-  cancelBillPaymentMutation,
-  getBillPaymentOptions,
-} from '@/lib/api/generated/@tanstack/react-query.gen';
+import { useConfirmation } from '@/hooks/use-confirmation';
+import { cancelBillPayment, type BillPayment } from '@/lib/api/generated';
+import { getBillPaymentOptions } from '@/lib/api/generated/@tanstack/react-query.gen';
 import { formatShortDate } from '@/lib/dates';
 import { useIsOffline } from '@/lib/stores/connection';
 import { showToast } from '@/lib/stores/toast';
-import { formatAmount } from '@/shared/amounts';
+import { formatAmount, formatAmountInput } from '@/shared/amounts';
 import { isUnconfirmed, PaymentBadge } from './payment-badge';
 import { PaymentSummary } from './payment-summary';
 
@@ -47,13 +44,10 @@ function StatusNotice({ payment }: { payment: BillPayment }): ReactElement | nul
 function CancelButton({ payment }: { payment: BillPayment }): ReactElement {
   const { t } = useTranslation();
   const isOffline = useIsOffline();
-  const [isConfirming, setIsConfirming] = useState(false);
-  const cancellation = useMutation({
-    ...cancelBillPaymentMutation(),
-    onSuccess() {
-      setIsConfirming(false);
-      showToast(t('bills.payment.cancelled'));
-    },
+  const cancellation = useConfirmation({
+    sendRequest: () => cancelBillPayment({ path: { id: payment.id } }),
+    onSuccess: () => showToast(t('bills.payment.cancelled')),
+    showsErrorAsToast: true,
   });
   return (
     <>
@@ -61,10 +55,10 @@ function CancelButton({ payment }: { payment: BillPayment }): ReactElement {
         variant="destructive"
         label={t('bills.payment.cancel')}
         isDisabled={isOffline}
-        onPress={() => setIsConfirming(true)}
+        onPress={cancellation.openSheet}
       />
       <ConfirmSheet
-        isOpen={isConfirming}
+        {...cancellation.sheetProps}
         title={t('bills.payment.cancelTitle')}
         body={t('bills.payment.cancelBody', {
           name: payment.payee.name,
@@ -74,9 +68,6 @@ function CancelButton({ payment }: { payment: BillPayment }): ReactElement {
         confirmLabel={t('bills.payment.cancel')}
         cancelLabel={t('bills.payment.keep')}
         isDestructive
-        request={cancellation}
-        onConfirm={() => cancellation.mutate({ path: { id: payment.id } })}
-        onClose={() => setIsConfirming(false)}
       />
     </>
   );
@@ -85,7 +76,12 @@ function CancelButton({ payment }: { payment: BillPayment }): ReactElement {
 function PaymentActions({ payment }: { payment: BillPayment }): ReactElement {
   const { t } = useTranslation();
   const isOffline = useIsOffline();
-  const { payee, status } = payment;
+  const { payee, status, amountCents, goalId } = payment;
+  const repeatParams = {
+    payeeId: payee.id,
+    amount: formatAmountInput(amountCents),
+    goalId: goalId ?? '',
+  };
   const canPayAgain = status !== 'scheduled' && !isUnconfirmed(payment) && !payee.isRemoved;
   return (
     <>
@@ -95,7 +91,7 @@ function PaymentActions({ payment }: { payment: BillPayment }): ReactElement {
           variant="secondary"
           label={t(status === 'failed' ? 'bills.payment.tryAgain' : 'bills.payment.payAgain')}
           isDisabled={isOffline}
-          onPress={() => router.replace(`/bills/pay?payeeId=${payee.id}`)}
+          onPress={() => router.replace({ pathname: '/bills/pay', params: repeatParams })}
         />
       )}
       <Button
@@ -121,13 +117,14 @@ export function PaymentDetail({ id }: { id: string }): ReactElement {
     >
       {(payment) => (
         <>
-          <AmountHero label={payment.payee.name} amountCents={payment.amountCents}>
+          <AmountHero
+            label={t('transfers.toName', { name: payment.payee.name })}
+            amountCents={payment.amountCents}
+          >
             <PaymentBadge payment={payment} />
           </AmountHero>
           <StatusNotice payment={payment} />
-          <Card>
-            <PaymentSummary {...payment} />
-          </Card>
+          <PaymentSummary {...payment} />
         </>
       )}
     </QueryScreen>

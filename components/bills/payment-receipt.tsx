@@ -1,7 +1,6 @@
 import { Redirect, router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card } from '@/components/ui/card';
 import { Receipt } from '@/components/ui/receipt';
 import type { BillPayment } from '@/lib/api/generated';
 import { isUnconfirmed } from './payment-badge';
@@ -21,9 +20,7 @@ export function PaymentReceipt({ payment }: { payment: BillPayment }): ReactElem
       amountCents={payment.amountCents}
       secondaryAction={{ label: t('bills.pay.view'), onPress: () => router.replace(detailHref) }}
     >
-      <Card>
-        <PaymentSummary {...payment} />
-      </Card>
+      <PaymentSummary {...payment} />
     </Receipt>
   );
 }

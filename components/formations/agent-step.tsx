@@ -6,9 +6,9 @@ import { OptionCard } from '@/components/ui/choices';
 import { FormTextField } from '@/components/ui/form-fields';
 import { SummaryRow } from '@/components/ui/summary-row';
 import { useFormationFees } from '@/hooks/formations/use-formation-fees';
+import { formatRoundAmount } from '@/lib/amounts';
 import type { FormationValues } from '@/lib/formations/form-values';
 import { createTextValidator } from '@/lib/validation';
-import { formatAmount } from '@/shared/amounts';
 import { isPostOfficeBox, isZipCodeInState, type FormationState } from '@/shared/formation';
 import { US_STATES } from '@/shared/identity';
 import { LIMITS } from '@/shared/limits';
@@ -88,7 +88,7 @@ export function AgentStep(): ReactElement {
         {fees && (
           <SummaryRow
             label={t('business.fees.eachYear')}
-            value={formatAmount(fees.agentYearlyFeeCents)}
+            value={formatRoundAmount(fees.agentYearlyFeeCents)}
           />
         )}
       </OptionCard>

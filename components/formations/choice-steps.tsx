@@ -7,9 +7,9 @@ import { OptionCard } from '@/components/ui/choices';
 import { SummaryRow } from '@/components/ui/summary-row';
 import { Text } from '@/components/ui/text';
 import { useFormationFees } from '@/hooks/formations/use-formation-fees';
+import { formatRoundAmount } from '@/lib/amounts';
 import type { FormationFeeEstimate } from '@/lib/api/generated';
 import { fitSuffix, type FormationValues } from '@/lib/formations/form-values';
-import { formatAmount } from '@/shared/amounts';
 import { ENTITY_TYPES, type EntityType } from '@/shared/formation';
 import { US_STATES } from '@/shared/identity';
 import { FeeNote } from './fee-note';
@@ -27,8 +27,8 @@ function OptionCosts({ estimates }: { estimates: FormationFeeEstimate[] }): Reac
 
   function formatFee(field: 'filingFeeCents' | 'yearlyFeeCents'): string {
     const feesCents = estimates.map((estimate) => estimate[field]);
-    const lowest = formatAmount(Math.min(...feesCents));
-    const highest = formatAmount(Math.max(...feesCents));
+    const lowest = formatRoundAmount(Math.min(...feesCents));
+    const highest = formatRoundAmount(Math.max(...feesCents));
     return lowest === highest ? lowest : t('business.fees.range', { lowest, highest });
   }
 

@@ -1,9 +1,9 @@
-import { useMutation } from '@tanstack/react-query';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConfirmSheet } from '@/components/ui/confirm-sheet';
 import { IconButton } from '@/components/ui/icon-button';
-import { discardFormationMutation } from '@/lib/api/generated/@tanstack/react-query.gen';
+import { useConfirmation } from '@/hooks/use-confirmation';
+import { discardFormation } from '@/lib/api/generated';
 import { showToast } from '@/lib/stores/toast';
 
 /** Deletes a draft or a rejected filing after a confirmation. */
@@ -15,11 +15,9 @@ export function DiscardButton({
   onDiscarded?(): void;
 }): ReactElement {
   const { t } = useTranslation();
-  const [isOpen, setIsOpen] = useState(false);
-  const discard = useMutation({
-    ...discardFormationMutation(),
+  const discard = useConfirmation({
+    sendRequest: () => discardFormation({ path: { id: formationId } }),
     onSuccess() {
-      setIsOpen(false);
       showToast(t('business.tracker.discarded'));
       onDiscarded?.();
     },
@@ -29,17 +27,14 @@ export function DiscardButton({
       <IconButton
         icon="delete-outline"
         label={t('business.tracker.discard')}
-        onPress={() => setIsOpen(true)}
+        onPress={discard.openSheet}
       />
       <ConfirmSheet
-        isOpen={isOpen}
+        {...discard.sheetProps}
         isDestructive
         title={t('business.tracker.discardTitle')}
         body={t('business.tracker.discardBody')}
         confirmLabel={t('business.tracker.discard')}
-        request={discard}
-        onConfirm={() => discard.mutate({ path: { id: formationId } })}
-        onClose={() => setIsOpen(false)}
       />
     </>
   );

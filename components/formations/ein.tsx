@@ -1,12 +1,12 @@
-import { useMutation } from '@tanstack/react-query';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { ConfirmSheet } from '@/components/ui/confirm-sheet';
 import { Text } from '@/components/ui/text';
 import { cacheFormation } from '@/hooks/formations/use-formation';
-import { requestEinMutation } from '@/lib/api/generated/@tanstack/react-query.gen';
+import { useConfirmation } from '@/hooks/use-confirmation';
+import { requestEin } from '@/lib/api/generated';
 import { useDeviceServices } from '@/lib/device/services';
 import { useIsOffline } from '@/lib/stores/connection';
 import { showToast } from '@/lib/stores/toast';
@@ -42,11 +42,9 @@ export function EinCard({ ein }: { ein: string }): ReactElement {
 export function EinRequestButton({ formationId }: { formationId: string }): ReactElement {
   const { t } = useTranslation();
   const isOffline = useIsOffline();
-  const [isOpen, setIsOpen] = useState(false);
-  const request = useMutation({
-    ...requestEinMutation(),
-    onSuccess(formation) {
-      setIsOpen(false);
+  const request = useConfirmation({
+    sendRequest: () => requestEin({ path: { id: formationId } }),
+    onSuccess({ data: formation }) {
       cacheFormation(formation);
       if (!formation.einFailureReason) showToast(t('business.ein.requested'));
     },
@@ -56,16 +54,13 @@ export function EinRequestButton({ formationId }: { formationId: string }): Reac
       <Button
         label={t('business.ein.request')}
         isDisabled={isOffline}
-        onPress={() => setIsOpen(true)}
+        onPress={request.openSheet}
       />
       <ConfirmSheet
-        isOpen={isOpen}
+        {...request.sheetProps}
         title={t('business.ein.requestTitle')}
         body={t('business.ein.requestBody')}
         confirmLabel={t('business.ein.send')}
-        request={request}
-        onConfirm={() => request.mutate({ path: { id: formationId } })}
-        onClose={() => setIsOpen(false)}
       />
     </>
   );

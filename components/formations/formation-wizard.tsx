@@ -1,18 +1,17 @@
 import type { ReactElement } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Button } from '@/components/ui/button';
 import { ConfirmSheet } from '@/components/ui/confirm-sheet';
 import { FormError } from '@/components/ui/form-fields';
 import { StackHeader } from '@/components/ui/header';
 import { IconButton } from '@/components/ui/icon-button';
+import { MoneyButton } from '@/components/ui/money-button';
 import { Notice } from '@/components/ui/notice';
 import { PageTitle } from '@/components/ui/page-title';
 import { ProgressBar } from '@/components/ui/progress-bar';
 import { Screen } from '@/components/ui/screen';
 import { useFormationWizard } from '@/hooks/formations/use-formation-wizard';
 import type { Formation } from '@/lib/api/generated';
-import { useIsOffline } from '@/lib/stores/connection';
 import { FORMATION_STEPS } from '@/shared/formation';
 import { AgentStep } from './agent-step';
 import { EntityStep, StateStep } from './choice-steps';
@@ -32,7 +31,6 @@ const STEP_COMPONENTS = {
 /** Starts a new filing, or resumes the draft or rejected `formation`. */
 export function FormationWizard({ formation }: { formation?: Formation }): ReactElement {
   const { t } = useTranslation();
-  const isOffline = useIsOffline();
   const wizard = useFormationWizard(formation);
   const { form, step } = wizard;
   const Step = STEP_COMPONENTS[step];
@@ -58,20 +56,10 @@ export function FormationWizard({ formation }: { formation?: Formation }): React
   );
   const footer = (
     <>
-      {isOffline ? (
-        <Notice
-          tone="warning"
-          icon="cloud-off"
-          title={t('common.offline.title')}
-          body={t('common.offline.actionsPaused')}
-        />
-      ) : (
-        <FormError control={form.control} />
-      )}
-      <Button
+      <FormError control={form.control} />
+      <MoneyButton
         label={t(step === 'review' ? 'business.wizard.review.submit' : 'common.continue')}
         isLoading={wizard.isSaving}
-        isDisabled={isOffline}
         onPress={wizard.continueStep}
       />
     </>

@@ -6,9 +6,9 @@ import { Notice } from '@/components/ui/notice';
 import { SectionHeader } from '@/components/ui/section-header';
 import { SummaryRow } from '@/components/ui/summary-row';
 import { useFormationFees } from '@/hooks/formations/use-formation-fees';
+import { formatRoundAmount } from '@/lib/amounts';
 import type { FormationFeeEstimate } from '@/lib/api/generated';
 import { buildFormationInput, type FormationValues } from '@/lib/formations/form-values';
-import { formatAmount } from '@/shared/amounts';
 import type { FormationStep } from '@/shared/formation';
 import { FeeNote } from './fee-note';
 import { FilingDetails } from './filing-details';
@@ -25,13 +25,23 @@ function CostCard({
   const totalCents = fees.filingFeeCents + fees.yearlyFeeCents + agentFeeCents;
   return (
     <Card>
-      <SummaryRow label={t('business.fees.filing')} value={formatAmount(fees.filingFeeCents)} />
-      <SummaryRow label={t('business.fees.yearly')} value={formatAmount(fees.yearlyFeeCents)} />
+      <SummaryRow
+        label={t('business.fees.filing')}
+        value={formatRoundAmount(fees.filingFeeCents)}
+      />
+      <SummaryRow
+        label={t('business.fees.yearly')}
+        value={formatRoundAmount(fees.yearlyFeeCents)}
+      />
       {hasProvidedAgent && (
-        <SummaryRow label={t('business.fees.agent')} value={formatAmount(agentFeeCents)} />
+        <SummaryRow label={t('business.fees.agent')} value={formatRoundAmount(agentFeeCents)} />
       )}
       <Divider />
-      <SummaryRow isTotal label={t('business.fees.firstYear')} value={formatAmount(totalCents)} />
+      <SummaryRow
+        isTotal
+        label={t('business.fees.firstYear')}
+        value={formatRoundAmount(totalCents)}
+      />
     </Card>
   );
 }

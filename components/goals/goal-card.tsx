@@ -4,11 +4,11 @@ import { View } from 'react-native';
 import { AmountText } from '@/components/ui/amount-text';
 import { Badge } from '@/components/ui/badge';
 import { Card } from '@/components/ui/card';
-import { IconDisc } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import type { Goal } from '@/lib/api/generated';
 import { describeOutlook, describeRule } from '@/lib/goals/descriptions';
 import { openRecord } from '@/lib/navigation';
+import { GoalIcon } from './goal-icon';
 import { GoalProgress } from './goal-progress';
 
 export function GoalCard({ goal }: { goal: Goal }): ReactElement {
@@ -16,10 +16,7 @@ export function GoalCard({ goal }: { goal: Goal }): ReactElement {
   return (
     <Card onPress={() => openRecord({ type: 'goal', id: goal.id })}>
       <View className="flex-row items-center gap-3">
-        <IconDisc
-          name={goal.isTaxGoal ? 'account-balance' : 'savings'}
-          tone={goal.active ? 'primary' : 'muted'}
-        />
+        <GoalIcon goal={goal} />
         <View className="flex-1">
           <Text variant="row" numberOfLines={2}>
             {goal.name}

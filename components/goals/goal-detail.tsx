@@ -1,20 +1,21 @@
-import { useMutation } from '@tanstack/react-query';
-import { useState, type ReactElement } from 'react';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/ui/button';
 import { ConfirmSheet } from '@/components/ui/confirm-sheet';
 import { StackHeader } from '@/components/ui/header';
 import { PagedList } from '@/components/ui/paged-list';
 import { ScreenFrame } from '@/components/ui/screen';
 import { SectionHeader } from '@/components/ui/section-header';
 import { Text } from '@/components/ui/text';
+import { useConfirmation } from '@/hooks/use-confirmation';
 import { usePagedQuery } from '@/hooks/use-paged-query';
-import type { Goal } from '@/lib/api/generated';
-import {
-  deleteGoalMutation,
-  listGoalMovementsInfiniteOptions,
-} from '@/lib/api/generated/@tanstack/react-query.gen';
+import { useRefetchOnFocus } from '@/hooks/use-refetch-on-focus';
+import { deleteGoal, type Goal } from '@/lib/api/generated';
+import { listGoalMovementsInfiniteOptions } from '@/lib/api/generated/@tanstack/react-query.gen';
 import { queryClient } from '@/lib/api/query-client';
 import { goBack } from '@/lib/navigation';
+import { useIsOffline } from '@/lib/stores/connection';
 import { showToast } from '@/lib/stores/toast';
 import { formatAmount } from '@/shared/amounts';
 import { GoalOverview } from './goal-overview';
@@ -23,24 +24,32 @@ import { MovementRow } from './movement-row';
 export function GoalDetail({ goal }: { goal: Goal }): ReactElement {
   const { t } = useTranslation();
   const path = { id: goal.id };
-  const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
+  const isOffline = useIsOffline();
   const movements = usePagedQuery(listGoalMovementsInfiniteOptions({ path }));
-  const deletion = useMutation(deleteGoalMutation());
+  useRefetchOnFocus(movements);
+  const deletion = useConfirmation({
+    sendRequest: () => deleteGoal({ path }),
+    onSuccess() {
+      showToast(t('goals.deletion.done'));
+      goBack();
+    },
+  });
 
-  function finishDeletion(): void {
-    setIsConfirmingDeletion(false);
-    showToast(t('goals.deletion.done'));
-    goBack();
-  }
-
+  const footer = goal.isTaxGoal && (
+    <Button
+      label={t('goals.tax.action')}
+      isDisabled={isOffline}
+      onPress={() => router.push(`/goals/${goal.id}/pay-tax`)}
+    />
+  );
   const listHeader = (
     <>
-      <GoalOverview goal={goal} onDelete={() => setIsConfirmingDeletion(true)} />
+      <GoalOverview goal={goal} onDelete={deletion.openSheet} />
       <SectionHeader title={t('goals.detail.history')} />
     </>
   );
   return (
-    <ScreenFrame header={<StackHeader title={goal.name} />}>
+    <ScreenFrame header={<StackHeader title={goal.name} />} footer={footer}>
       <PagedList
         query={movements}
         header={listHeader}
@@ -49,7 +58,7 @@ export function GoalDetail({ goal }: { goal: Goal }): ReactElement {
         onRefresh={() => queryClient.invalidateQueries()}
       />
       <ConfirmSheet
-        isOpen={isConfirmingDeletion}
+        {...deletion.sheetProps}
         title={t('goals.deletion.title', { name: goal.name })}
         body={
           goal.balanceCents > 0
@@ -58,9 +67,6 @@ export function GoalDetail({ goal }: { goal: Goal }): ReactElement {
         }
         confirmLabel={t('goals.deletion.confirm')}
         isDestructive
-        request={deletion}
-        onConfirm={() => deletion.mutate({ path }, { onSuccess: finishDeletion })}
-        onClose={() => setIsConfirmingDeletion(false)}
       />
     </ScreenFrame>
   );

@@ -1,4 +1,4 @@
-import { useMutation, useQuery } from '@tanstack/react-query';
+import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -7,19 +7,18 @@ import { FormError, FormTextField } from '@/components/ui/form-fields';
 import { StackHeader } from '@/components/ui/header';
 import { SwitchRow } from '@/components/ui/list-row';
 import { MoneyButton } from '@/components/ui/money-button';
-import { Notice } from '@/components/ui/notice';
 import { Screen } from '@/components/ui/screen';
+import { useGoals } from '@/hooks/goals/use-goals';
 import { showRequestError, useAppForm } from '@/hooks/use-app-form';
 import { useDiscardGuard } from '@/hooks/use-discard-guard';
 import { createGoal, updateGoal, type GoalInput } from '@/lib/api/generated';
-import { listGoalsOptions } from '@/lib/api/generated/@tanstack/react-query.gen';
-import { formatShortDate } from '@/lib/dates';
 import { buildGoalInput, GOAL_FIELD_NAMES, type GoalValues } from '@/lib/goals/goal-values';
 import { goBack } from '@/lib/navigation';
 import { showToast } from '@/lib/stores/toast';
 import { createAmountValidator, createTextValidator } from '@/lib/validation';
 import { calculateFreePercent } from '@/shared/goals';
 import { RuleFields } from './rule-fields';
+import { TaxDateNotice } from './tax-date-notice';
 
 interface GoalEditorProps {
   /** Absent for a new goal. */
@@ -33,7 +32,7 @@ export function GoalEditor({ goalId, initialValues }: GoalEditorProps): ReactEle
   const { control } = form;
   const [isTaxGoal, isActive] = useWatch({ control, name: ['isTaxGoal', 'active'] });
   const discardGuard = useDiscardGuard(form.formState.isDirty);
-  const { data: goalList } = useQuery(listGoalsOptions());
+  const { data: goalList } = useGoals();
   const otherGoals = goalList?.items.filter(({ id }) => id !== goalId) ?? [];
 
   const saving = useMutation({
@@ -114,13 +113,7 @@ export function GoalEditor({ goalId, initialValues }: GoalEditorProps): ReactEle
           onValueChange={setIsTaxGoal}
         />
       </ListGroup>
-      {isTaxGoal && goalList ? (
-        <Notice
-          icon="event"
-          title={t('goals.tax.title', { date: formatShortDate(goalList.nextTaxDate) })}
-          body={t('goals.tax.body')}
-        />
-      ) : null}
+      {isTaxGoal && goalList ? <TaxDateNotice date={goalList.nextTaxDate} /> : null}
       {discardGuard.sheet}
     </Screen>
   );

@@ -1,4 +1,3 @@
-import { useQuery } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,8 +7,8 @@ import { EmptyState } from '@/components/ui/empty-state';
 import { StackHeader } from '@/components/ui/header';
 import { IconButton } from '@/components/ui/icon-button';
 import { QueryScreen } from '@/components/ui/query-screen';
+import { useGoals } from '@/hooks/goals/use-goals';
 import type { Goal } from '@/lib/api/generated';
-import { listGoalsOptions } from '@/lib/api/generated/@tanstack/react-query.gen';
 import { calculateFreePercent } from '@/shared/goals';
 import { GoalCard } from './goal-card';
 
@@ -53,7 +52,7 @@ function GoalCards({ goals }: { goals: Goal[] }): ReactElement {
 
 export function GoalList(): ReactElement {
   const { t } = useTranslation();
-  const query = useQuery(listGoalsOptions());
+  const query = useGoals();
   const header = (
     <StackHeader title={t('goals.title')}>
       <IconButton icon="add" label={t('goals.newGoal')} onPress={() => router.push('/goals/new')} />

@@ -1,12 +1,11 @@
-import { useQuery } from '@tanstack/react-query';
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '@/components/ui/empty-state';
 import { StackHeader } from '@/components/ui/header';
 import { QueryScreen } from '@/components/ui/query-screen';
+import { useGoals } from '@/hooks/goals/use-goals';
 import type { Goal } from '@/lib/api/generated';
-import { listGoalsOptions } from '@/lib/api/generated/@tanstack/react-query.gen';
 
 /**
  * Finds the route's goal in the owner's list, so that every goal opens from one cached response.
@@ -15,7 +14,7 @@ import { listGoalsOptions } from '@/lib/api/generated/@tanstack/react-query.gen'
 export function GoalLoader({ children }: { children(goal: Goal): ReactElement }): ReactElement {
   const { t } = useTranslation();
   const { id } = useLocalSearchParams<{ id: string }>();
-  const query = useQuery(listGoalsOptions());
+  const query = useGoals();
   const goal = query.data?.items.find((item) => item.id === id);
   if (goal) return children(goal);
 

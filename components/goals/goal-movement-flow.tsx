@@ -1,17 +1,17 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ReviewScreen } from '@/components/bills/review-screen';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { FormAmountInput, FormError } from '@/components/ui/form-fields';
 import { StackHeader } from '@/components/ui/header';
 import { MoneyButton } from '@/components/ui/money-button';
 import { Receipt } from '@/components/ui/receipt';
+import { ReviewScreen } from '@/components/ui/review-screen';
 import { Screen } from '@/components/ui/screen';
 import { SummaryRow } from '@/components/ui/summary-row';
-import { useReviewStep } from '@/hooks/bills/use-review-step';
 import { showRequestError, useAppForm } from '@/hooks/use-app-form';
 import { useMoneyAction } from '@/hooks/use-money-action';
+import { useReviewStep } from '@/hooks/use-review-step';
 import type { Account, Goal } from '@/lib/api/generated';
 import { createAmountValidator, readAmountCents } from '@/lib/validation';
 import { formatAmount, formatAmountInput } from '@/shared/amounts';
@@ -60,7 +60,7 @@ export function GoalMovementFlow({
       variables: { path: { id: goal.id }, body: { amountCents } },
       summary: t(`goals.move.${direction}.summary`, { amount, name }),
       onError(error) {
-        review.close();
+        review.closeReview();
         showRequestError(form, error, { amountCents: 'amount' });
       },
     });
@@ -78,21 +78,26 @@ export function GoalMovementFlow({
 
   const routeRows = (
     <>
-      <SummaryRow label={t('bills.review.from')} value={isAdding ? account.name : name} />
-      <SummaryRow label={t('bills.review.to')} value={isAdding ? name : account.name} />
+      <SummaryRow label={t('transfers.from')} value={isAdding ? account.name : name} />
+      <SummaryRow label={t('transfers.to')} value={isAdding ? name : account.name} />
     </>
   );
   if (review.isOpen) {
     return (
       <ReviewScreen
+        review={review}
+        title={t('goals.move.review')}
         label={t(`goals.move.${direction}.reviewLabel`, { name })}
         amountCents={amountCents}
         confirmLabel={t(`goals.move.${direction}.confirm`, { amount })}
         action={action}
         onConfirm={submitMovement}
       >
-        {routeRows}
-        <SummaryRow label={t('goals.move.arrives')} value={t('goals.move.instantly')} />
+        <Card>
+          {routeRows}
+          <SummaryRow label={t('transfers.arrives')} value={t('goals.move.instantly')} />
+          <SummaryRow label={t('transfers.fee')} value={t('transfers.free')} />
+        </Card>
       </ReviewScreen>
     );
   }
@@ -100,7 +105,7 @@ export function GoalMovementFlow({
   const footer = (
     <>
       <FormError control={form.control} />
-      <MoneyButton label={t('bills.review.title')} onPress={form.handleSubmit(review.open)} />
+      <MoneyButton label={t('goals.move.review')} onPress={form.handleSubmit(review.openReview)} />
     </>
   );
   return (
@@ -112,7 +117,7 @@ export function GoalMovementFlow({
         control={form.control}
         name="amount"
         validate={validateAmount}
-        label={t('goals.move.amount')}
+        label={t('transfers.form.amount')}
         hint={t(`goals.move.${direction}.hint`, limit)}
         autoFocus
       />

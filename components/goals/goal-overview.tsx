@@ -6,20 +6,21 @@ import { View } from 'react-native';
 import { AmountHero } from '@/components/ui/amount-hero';
 import { ListGroup } from '@/components/ui/card';
 import { SwitchRow } from '@/components/ui/list-row';
-import { ErrorNotice, Notice } from '@/components/ui/notice';
+import { ErrorNotice } from '@/components/ui/notice';
 import { QuickActions, type QuickAction } from '@/components/ui/quick-actions';
 import { Text } from '@/components/ui/text';
+import { formatRoundAmount } from '@/lib/amounts';
 import type { Goal } from '@/lib/api/generated';
 import {
   listGoalsQueryKey,
   updateGoalMutation,
 } from '@/lib/api/generated/@tanstack/react-query.gen';
 import { queryClient } from '@/lib/api/query-client';
-import { formatShortDate } from '@/lib/dates';
-import { describeRule, formatRoundAmount } from '@/lib/goals/descriptions';
+import { describeRule } from '@/lib/goals/descriptions';
 import { useIsOffline } from '@/lib/stores/connection';
 import { showToast } from '@/lib/stores/toast';
 import { GoalProgress } from './goal-progress';
+import { TaxDateNotice } from './tax-date-notice';
 
 function TargetProgress({ goal }: { goal: Goal }): ReactElement | null {
   const { t } = useTranslation();
@@ -104,18 +105,8 @@ export function GoalOverview({ goal, onDelete }: { goal: Goal; onDelete(): void 
       <AmountHero label={t('goals.detail.saved')} amountCents={goal.balanceCents} />
       <TargetProgress goal={goal} />
       <QuickActions actions={actions} />
+      {goal.nextTaxDate ? <TaxDateNotice date={goal.nextTaxDate} /> : null}
       <RuleSwitch goal={goal} />
-      {goal.nextTaxDate ? (
-        <Notice
-          icon="event"
-          title={t('goals.tax.title', { date: formatShortDate(goal.nextTaxDate) })}
-          body={t('goals.tax.body')}
-          action={{
-            label: t('goals.tax.action'),
-            onPress: () => router.push('/bills/billers?category=tax'),
-          }}
-        />
-      ) : null}
     </>
   );
 }

@@ -3,7 +3,7 @@ import { useWatch, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { SegmentedControl } from '@/components/ui/choices';
 import { FormTextField } from '@/components/ui/form-fields';
-import { formatRoundAmount } from '@/lib/goals/descriptions';
+import { formatRoundAmount } from '@/lib/amounts';
 import { parseGoalPercent, type GoalValues } from '@/lib/goals/goal-values';
 import { createAmountValidator } from '@/lib/validation';
 import { calculateSweepCents } from '@/shared/goals';

@@ -12,17 +12,23 @@ import type { Transaction, UpcomingPayment } from '@/lib/api/generated';
 import { formatDay } from '@/lib/dates';
 import { openRecord } from '@/lib/navigation';
 
-export function RecentActivity({ transactions }: { transactions: Transaction[] }): ReactElement {
+interface RecentActivityProps {
+  transactions: Transaction[];
+  /** The account that "See all" opens. */
+  accountId: string;
+}
+
+export function RecentActivity({ transactions, accountId }: RecentActivityProps): ReactElement {
   const { t } = useTranslation();
   const [selectedTransaction, setSelectedTransaction] = useState<Transaction | null>(null);
-  const [latest] = transactions;
-  const seeAllAction = latest && {
+  const isEmpty = transactions.length === 0;
+  const seeAllAction = {
     label: t('common.seeAll'),
-    onPress: () => router.push(`/accounts/${latest.accountId}`),
+    onPress: () => router.push(`/accounts/${accountId}`),
   };
   return (
     <>
-      <SectionHeader title={t('home.recent')} action={seeAllAction} />
+      <SectionHeader title={t('home.recent')} action={isEmpty ? undefined : seeAllAction} />
       <ListGroup>
         {transactions.map((transaction) => (
           <TransactionRow
@@ -32,7 +38,7 @@ export function RecentActivity({ transactions }: { transactions: Transaction[] }
             onPress={setSelectedTransaction}
           />
         ))}
-        {!latest && (
+        {isEmpty && (
           <ListRow
             title={t('home.noActivity.title')}
             subtitle={t('home.noActivity.body')}

@@ -2,11 +2,10 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccountRow } from '@/components/accounts/account-row';
+import { NoAccounts } from '@/components/accounts/no-accounts';
 import { GoalCard } from '@/components/goals/goal-card';
-import { Button } from '@/components/ui/button';
 import { ListGroup } from '@/components/ui/card';
 import { DemoLabel } from '@/components/ui/demo-label';
-import { EmptyState } from '@/components/ui/empty-state';
 import { QuickActions, type QuickAction } from '@/components/ui/quick-actions';
 import { SectionHeader } from '@/components/ui/section-header';
 import type { Goal, Home } from '@/lib/api/generated';
@@ -17,30 +16,6 @@ import { HomeAlerts } from './home-alerts';
 import { HomeTiles } from './home-tiles';
 
 const GOAL_CARD_COUNT = 3;
-
-function NoAccounts({ isDemo }: { isDemo: boolean }): ReactElement {
-  const { t } = useTranslation();
-  return (
-    <>
-      <EmptyState
-        icon="account-balance-wallet"
-        title={t('home.empty.title')}
-        body={t('home.empty.body')}
-        action={{
-          label: t('home.empty.open'),
-          onPress: () => router.push('/accounts/new?choice=open'),
-        }}
-      >
-        <Button
-          variant="plain"
-          label={t('home.empty.link')}
-          onPress={() => router.push('/accounts/new?choice=link')}
-        />
-      </EmptyState>
-      <DemoLabel isDemo={isDemo} />
-    </>
-  );
-}
 
 function HomeActions(): ReactElement {
   const { t } = useTranslation();
@@ -93,7 +68,15 @@ function OtherGoals({ goals }: { goals: Goal[] }): ReactElement | null {
 export function HomeContent({ home }: { home: Home }): ReactElement {
   const { t } = useTranslation();
   const { accounts, goals } = home;
-  if (accounts.length === 0) return <NoAccounts isDemo={home.isDemo} />;
+  const [mainAccount] = accounts;
+  if (!mainAccount) {
+    return (
+      <>
+        <NoAccounts />
+        <DemoLabel isDemo={home.isDemo} />
+      </>
+    );
+  }
 
   const featuredGoal = goals.find(({ isTaxGoal }) => isTaxGoal) ?? goals[0];
   return (
@@ -102,7 +85,7 @@ export function HomeContent({ home }: { home: Home }): ReactElement {
       <HomeActions />
       <HomeAlerts home={home} />
       <HomeTiles invoicesDue={home.invoicesDue} goal={featuredGoal} />
-      <RecentActivity transactions={home.recentTransactions} />
+      <RecentActivity transactions={home.recentTransactions} accountId={mainAccount.id} />
       <UpcomingPayments payments={home.upcomingPayments} />
       <OtherGoals goals={goals.filter((goal) => goal !== featuredGoal)} />
       <SectionHeader title={t('home.accounts')} />

@@ -24,7 +24,7 @@ export function HomeHeader({ home }: { home: Home | undefined }): ReactElement {
       />
       <Pressable
         role="button"
-        aria-label={t('home.settings')}
+        aria-label={t('settings.title')}
         onPress={() => router.push('/settings')}
         className="active:opacity-60"
       >

@@ -1,16 +1,16 @@
 import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
-import { useEffect, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { BackHandler } from 'react-native';
+import { SettingsButton } from '@/components/settings/settings-button';
 import { Button } from '@/components/ui/button';
 import { FormError } from '@/components/ui/form-fields';
 import { StackHeader } from '@/components/ui/header';
-import { IconButton } from '@/components/ui/icon-button';
 import { PageTitle } from '@/components/ui/page-title';
 import { ProgressBar } from '@/components/ui/progress-bar';
 import { Screen } from '@/components/ui/screen';
+import { useAndroidBack } from '@/hooks/use-android-back';
 import { showRequestError, useAppForm } from '@/hooks/use-app-form';
 import { getProblem } from '@/lib/api/errors';
 import {
@@ -62,15 +62,12 @@ export function IdentityForm(): ReactElement {
     },
   });
 
-  useEffect(() => {
-    // This is the first screen of its stack, so Android's back button would close the app.
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      if (stepIndex === 0 || router.canGoBack()) return false;
-      setStepIndex(stepIndex - 1);
-      return true;
-    });
-    return () => subscription.remove();
-  }, [stepIndex]);
+  // This is the first screen of its stack, so Android's back button would close the app.
+  useAndroidBack(() => {
+    if (stepIndex === 0 || router.canGoBack()) return false;
+    setStepIndex(stepIndex - 1);
+    return true;
+  });
 
   async function submitStep(): Promise<void> {
     form.clearErrors('root');
@@ -86,11 +83,7 @@ export function IdentityForm(): ReactElement {
       leading={stepIndex === 0 ? 'none' : 'back'}
       onLeadingPress={() => setStepIndex(stepIndex - 1)}
     >
-      <IconButton
-        icon="settings"
-        label={t('auth.settings')}
-        onPress={() => router.push('/settings')}
-      />
+      <SettingsButton />
     </StackHeader>
   );
   const footer = (
@@ -103,8 +96,9 @@ export function IdentityForm(): ReactElement {
       />
     </>
   );
+  // The key opens each step scrolled to its top.
   return (
-    <Screen header={header} footer={footer}>
+    <Screen key={key} header={header} footer={footer}>
       <ProgressBar fraction={(stepIndex + 1) / STEPS.length} label={stepLabel} />
       <PageTitle
         title={t(`auth.onboarding.${key}.title`)}

@@ -1,10 +1,10 @@
-import { router, type Href } from 'expo-router';
+import type { Href } from 'expo-router';
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { SettingsButton } from '@/components/settings/settings-button';
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { StackHeader } from '@/components/ui/header';
-import { IconButton } from '@/components/ui/icon-button';
 import { Screen } from '@/components/ui/screen';
 import { useSupport } from '@/hooks/use-support';
 import type { User } from '@/lib/api/generated';
@@ -26,11 +26,11 @@ export function IdentityResult({ kycStatus }: { kycStatus: User['kycStatus'] }):
     const footer = (
       <>
         <Button
-          label={t('auth.onboarding.approved.open')}
+          label={t('accounts.empty.open')}
           onPress={() => finishOnboarding('/accounts/new?choice=open')}
         />
         <Button
-          label={t('auth.onboarding.approved.link')}
+          label={t('accounts.empty.link')}
           variant="secondary"
           onPress={() => finishOnboarding('/accounts/new?choice=link')}
         />
@@ -55,11 +55,7 @@ export function IdentityResult({ kycStatus }: { kycStatus: User['kycStatus'] }):
 
   const header = (
     <StackHeader leading="none">
-      <IconButton
-        icon="settings"
-        label={t('auth.settings')}
-        onPress={() => router.push('/settings')}
-      />
+      <SettingsButton />
     </StackHeader>
   );
   return (

@@ -1,9 +1,8 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { Image } from 'expo-image';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { MAXIMUM_LOGO_BYTES } from '@/shared/logo';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { ConfirmSheet } from '@/components/ui/confirm-sheet';
@@ -11,12 +10,14 @@ import { IconDisc } from '@/components/ui/icon';
 import { IconButton } from '@/components/ui/icon-button';
 import { ErrorNotice, Notice } from '@/components/ui/notice';
 import { Text } from '@/components/ui/text';
-import type { Logo } from '@/lib/api/generated';
-import { getLogoOptions, removeLogoMutation } from '@/lib/api/generated/@tanstack/react-query.gen';
+import { useConfirmation } from '@/hooks/use-confirmation';
+import { removeLogo, type Logo } from '@/lib/api/generated';
+import { getLogoOptions } from '@/lib/api/generated/@tanstack/react-query.gen';
 import { uploadFile } from '@/lib/api/uploads';
 import { useDeviceServices } from '@/lib/device/services';
 import { useIsOffline } from '@/lib/stores/connection';
 import { showToast } from '@/lib/stores/toast';
+import { MAXIMUM_LOGO_BYTES } from '@/shared/logo';
 
 const MAXIMUM_LOGO_WIDTH = 600;
 const PREVIEW_STYLE = { width: 52, height: 52, borderRadius: 10 };
@@ -25,7 +26,6 @@ export function LogoCard(): ReactElement {
   const { t } = useTranslation();
   const { files } = useDeviceServices();
   const isOffline = useIsOffline();
-  const [isRemovalOpen, setIsRemovalOpen] = useState(false);
   // Transient: an image would fill the saved cache.
   const dataUri = useQuery({ ...getLogoOptions(), meta: { isTransient: true } }).data?.dataUri;
 
@@ -42,12 +42,9 @@ export function LogoCard(): ReactElement {
       return 'saved';
     },
   });
-  const removal = useMutation({
-    ...removeLogoMutation(),
-    onSuccess() {
-      setIsRemovalOpen(false);
-      showToast(t('settings.logo.removed'));
-    },
+  const removal = useConfirmation({
+    sendRequest: () => removeLogo(),
+    onSuccess: () => showToast(t('settings.logo.removed')),
   });
 
   return (
@@ -75,7 +72,7 @@ export function LogoCard(): ReactElement {
             icon="delete-outline"
             label={t('settings.logo.remove')}
             isDisabled={isOffline}
-            onPress={() => setIsRemovalOpen(true)}
+            onPress={removal.openSheet}
           />
         ) : null}
       </View>
@@ -90,14 +87,11 @@ export function LogoCard(): ReactElement {
         onPress={() => upload.mutate()}
       />
       <ConfirmSheet
-        isOpen={isRemovalOpen}
+        {...removal.sheetProps}
         isDestructive
         title={t('settings.logo.removeTitle')}
         body={t('settings.logo.removeBody')}
         confirmLabel={t('settings.logo.remove')}
-        request={removal}
-        onConfirm={() => removal.mutate({})}
-        onClose={() => setIsRemovalOpen(false)}
       />
     </Card>
   );

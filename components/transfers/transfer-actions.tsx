@@ -1,12 +1,10 @@
-import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/button';
 import { ConfirmSheet } from '@/components/ui/confirm-sheet';
-import { getErrorMessage } from '@/lib/api/errors';
-import type { Transfer } from '@/lib/api/generated';
-import { cancelTransferMutation } from '@/lib/api/generated/@tanstack/react-query.gen';
+import { useConfirmation } from '@/hooks/use-confirmation';
+import { cancelTransfer, type Transfer } from '@/lib/api/generated';
 import { formatShortDate } from '@/lib/dates';
 import { useIsOffline } from '@/lib/stores/connection';
 import { showToast } from '@/lib/stores/toast';
@@ -15,13 +13,10 @@ import { formatAmount, formatAmountInput } from '@/shared/amounts';
 export function CancelTransferButton({ transfer }: { transfer: Transfer }): ReactElement {
   const { t } = useTranslation();
   const isOffline = useIsOffline();
-  const [isConfirming, setIsConfirming] = useState(false);
-  // Toasts, because a transfer that has started loses this button, and the sheet with it.
-  const cancellation = useMutation({
-    ...cancelTransferMutation(),
+  const cancellation = useConfirmation({
+    sendRequest: () => cancelTransfer({ path: { id: transfer.id } }),
     onSuccess: () => showToast(t('transfers.detail.cancelled')),
-    onError: (error) => showToast(getErrorMessage(error), 'error'),
-    onSettled: () => setIsConfirming(false),
+    showsErrorAsToast: true,
   });
   return (
     <>
@@ -29,10 +24,10 @@ export function CancelTransferButton({ transfer }: { transfer: Transfer }): Reac
         label={t('transfers.detail.cancel')}
         variant="destructive"
         isDisabled={isOffline}
-        onPress={() => setIsConfirming(true)}
+        onPress={cancellation.openSheet}
       />
       <ConfirmSheet
-        isOpen={isConfirming}
+        {...cancellation.sheetProps}
         title={t('transfers.detail.cancelTitle')}
         body={t('transfers.detail.cancelBody', {
           amount: formatAmount(transfer.amountCents),
@@ -41,9 +36,6 @@ export function CancelTransferButton({ transfer }: { transfer: Transfer }): Reac
         confirmLabel={t('transfers.detail.cancel')}
         cancelLabel={t('transfers.detail.keep')}
         isDestructive
-        request={{ isPending: cancellation.isPending, error: null }}
-        onConfirm={() => cancellation.mutate({ path: { id: transfer.id } })}
-        onClose={() => setIsConfirming(false)}
       />
     </>
   );

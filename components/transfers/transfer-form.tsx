@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useController, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { AccountAlert } from '@/components/accounts/account-alert';
 import { AmountInput } from '@/components/ui/amount-input';
 import { FormTextField } from '@/components/ui/form-fields';
 import { StackHeader } from '@/components/ui/header';
@@ -8,8 +9,8 @@ import { MoneyButton } from '@/components/ui/money-button';
 import { Screen } from '@/components/ui/screen';
 import type { TransferDraft, TransferValues } from '@/hooks/transfers/use-transfer-form';
 import type { Account } from '@/lib/api/generated';
-import { findTransferProblem } from '@/lib/transfers';
 import { createAmountValidator, createTextValidator } from '@/lib/validation';
+import { formatAmount } from '@/shared/amounts';
 import { LIMITS } from '@/shared/limits';
 import { TransferOptions } from './transfer-options';
 
@@ -30,11 +31,13 @@ export function TransferForm({ form, draft, accounts, onReview }: TransferFormPr
     field: { ref, value, onChange },
     fieldState,
   } = useController({ control, name: 'amount', rules: { validate: validateAmount } });
-  const problem = findTransferProblem(
-    draft.source,
-    draft.amountCents,
-    draft.scheduledFor !== undefined,
-  );
+  const { source, amountCents, scheduledFor } = draft;
+  // A later transfer holds nothing now, so only a freeze stops it from being scheduled.
+  const isBlocked = source.status === 'frozen' || (source.needsReconnect && !scheduledFor);
+  const isShort = !scheduledFor && amountCents > Math.max(source.availableCents, 0);
+  const fundsProblem = isShort
+    ? t('accounts.insufficientFunds', { amount: formatAmount(source.availableCents) })
+    : undefined;
 
   function changeAccounts(fromAccountId: string, toAccountId: string): void {
     form.setValue('fromAccountId', fromAccountId);
@@ -47,11 +50,12 @@ export function TransferForm({ form, draft, accounts, onReview }: TransferFormPr
       footer={
         <MoneyButton
           label={t('transfers.form.review')}
-          isDisabled={problem !== undefined}
+          isDisabled={isBlocked || isShort}
           onPress={form.handleSubmit(onReview)}
         />
       }
     >
+      {isBlocked && <AccountAlert account={source} />}
       {/* It has no blur handler: choosing the accounts before the amount is not an error. */}
       <AmountInput
         ref={ref}
@@ -59,7 +63,7 @@ export function TransferForm({ form, draft, accounts, onReview }: TransferFormPr
         autoFocus={value === ''}
         value={value}
         onChangeText={onChange}
-        error={problem ?? fieldState.error?.message}
+        error={fundsProblem ?? fieldState.error?.message}
       />
       <TransferOptions
         accounts={accounts}

@@ -3,19 +3,17 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { AccountIcon } from '@/components/accounts/account-row';
 import { ListGroup } from '@/components/ui/card';
-import { IconDisc } from '@/components/ui/icon';
+import { DateRow } from '@/components/ui/date-row';
 import { ListRow } from '@/components/ui/list-row';
 import { SelectSheet } from '@/components/ui/select-sheet';
 import type { TransferDraft } from '@/hooks/transfers/use-transfer-form';
 import { useToday } from '@/hooks/use-current-user';
 import type { Account } from '@/lib/api/generated';
-import { formatDay } from '@/lib/dates';
-import { useDeviceServices } from '@/lib/device/services';
 import { formatArrival } from '@/lib/transfers';
 import { formatAccountName } from '@/shared/account-names';
 import { formatAmount } from '@/shared/amounts';
 
-type PickerName = 'from' | 'to' | 'date';
+type PickerName = 'from' | 'to';
 
 interface TransferOptionsProps {
   accounts: Account[];
@@ -32,7 +30,6 @@ export function TransferOptions({
   onDateChange,
 }: TransferOptionsProps): ReactElement {
   const { t } = useTranslation();
-  const { DatePicker } = useDeviceServices();
   const today = useToday();
   const [openPicker, setOpenPicker] = useState<PickerName | null>(null);
   const { source, destination, scheduledFor, estimate } = draft;
@@ -47,11 +44,6 @@ export function TransferOptions({
     if (openPicker === 'from')
       onAccountsChange(id, id === destination.id ? source.id : destination.id);
     else onAccountsChange(id === source.id ? destination.id : source.id, id);
-  }
-
-  function selectDate(date: string): void {
-    setOpenPicker(null);
-    onDateChange(date);
   }
 
   return (
@@ -71,15 +63,16 @@ export function TransferOptions({
           leading={<AccountIcon account={destination} />}
           onPress={() => showPicker('to')}
         />
-        <ListRow
-          title={scheduledFor ? formatDay(scheduledFor) : t('common.today')}
+        <DateRow
+          pickerTitle={t('transfers.form.dateTitle')}
           subtitle={t('transfers.arrivesOn', { range: formatArrival(estimate) })}
-          leading={<IconDisc name="event" tone="muted" />}
-          onPress={() => showPicker('date')}
+          date={scheduledFor ?? today}
+          today={today}
+          onChange={onDateChange}
         />
       </ListGroup>
       <SelectSheet
-        isOpen={openPicker === 'from' || openPicker === 'to'}
+        isOpen={openPicker !== null}
         title={t(openPicker === 'from' ? 'transfers.form.fromTitle' : 'transfers.form.toTitle')}
         options={accounts.map((account) => ({
           value: account.id,
@@ -93,15 +86,6 @@ export function TransferOptions({
         onSelect={selectAccount}
         onClose={() => setOpenPicker(null)}
       />
-      {openPicker === 'date' && (
-        <DatePicker
-          title={t('transfers.form.dateTitle')}
-          date={scheduledFor ?? today}
-          minimumDate={today}
-          onSelect={selectDate}
-          onDismiss={() => setOpenPicker(null)}
-        />
-      )}
     </>
   );
 }

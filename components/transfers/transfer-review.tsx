@@ -1,99 +1,46 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AmountHero } from '@/components/ui/amount-hero';
-import { StackHeader } from '@/components/ui/header';
-import { MoneyButton } from '@/components/ui/money-button';
-import { Notice } from '@/components/ui/notice';
-import { Receipt } from '@/components/ui/receipt';
-import { Screen } from '@/components/ui/screen';
+import { ReviewScreen } from '@/components/ui/review-screen';
 import type { TransferDraft } from '@/hooks/transfers/use-transfer-form';
-import { useBackStep } from '@/hooks/use-back-step';
 import { useToday } from '@/hooks/use-current-user';
-import { useMoneyAction } from '@/hooks/use-money-action';
-import type { Transfer } from '@/lib/api/generated';
+import type { MoneyActionState } from '@/hooks/use-money-action';
+import type { ReviewStep } from '@/hooks/use-review-step';
 import { formatShortDate } from '@/lib/dates';
-import { goBack } from '@/lib/navigation';
+import { i18n } from '@/lib/i18n';
 import { formatArrival } from '@/lib/transfers';
 import { formatAccountName } from '@/shared/account-names';
 import { formatAmount } from '@/shared/amounts';
 import { TransferSummary } from './transfer-summary';
 
-function TransferReceipt({ transfer }: { transfer: Transfer }): ReactElement {
-  const { t } = useTranslation();
-  return (
-    <Receipt
-      title={t(
-        transfer.status === 'scheduled'
-          ? 'transfers.receipt.scheduled'
-          : 'transfers.receipt.processing',
-      )}
-      amountCents={transfer.amountCents}
-      body={t('transfers.arrivesOn', { range: formatArrival(transfer) })}
-      secondaryAction={{
-        label: t('transfers.receipt.view'),
-        onPress: () => router.replace(`/transfers/${transfer.id}`),
-      }}
-    >
-      <TransferSummary {...transfer} />
-    </Receipt>
-  );
+function describeTiming({ scheduledFor, destination }: TransferDraft): string {
+  if (scheduledFor) {
+    return i18n.t('transfers.review.scheduledNote', { date: formatShortDate(scheduledFor) });
+  }
+  const isInbound = destination.kind === 'internal';
+  return i18n.t(isInbound ? 'transfers.review.inboundNote' : 'transfers.review.outboundNote');
 }
 
 interface TransferReviewProps {
   draft: TransferDraft;
-  amountCents: number;
-  onEdit(): void;
+  review: ReviewStep;
+  action: MoneyActionState;
+  onConfirm(): void;
 }
 
-/** The review step, and the receipt once the server accepts the transfer. */
-export function TransferReview({ draft, amountCents, onEdit }: TransferReviewProps): ReactElement {
+export function TransferReview({ draft, ...screen }: TransferReviewProps): ReactElement {
   const { t } = useTranslation();
   const today = useToday();
-  const action = useMoneyAction('createTransfer');
-  // Once the request is sent, going back leaves the flow: an edited copy would be a second transfer.
-  const canEdit = !action.isPending && !action.result;
-  useBackStep(canEdit, onEdit);
-  if (action.result) return <TransferReceipt transfer={action.result} />;
-
-  const { source, destination, memo, scheduledFor, estimate } = draft;
-  const amount = formatAmount(amountCents);
+  const { source, destination, amountCents, memo, scheduledFor, estimate } = draft;
   const timing = scheduledFor ? 'later' : 'now';
-  const immediateNote = t(
-    destination.kind === 'internal'
-      ? 'transfers.review.inboundNote'
-      : 'transfers.review.outboundNote',
-  );
-
-  function submitTransfer(): void {
-    const body = {
-      fromAccountId: source.id,
-      toAccountId: destination.id,
-      amountCents,
-      memo,
-      scheduledFor,
-    };
-    action.submit({ variables: { body }, summary: t('transfers.review.summary', { amount }) });
-  }
-
   return (
-    <Screen
-      header={
-        <StackHeader
-          title={t('transfers.review.title')}
-          leading={canEdit ? 'back' : 'close'}
-          onLeadingPress={canEdit ? onEdit : goBack}
-        />
-      }
-      footer={
-        <MoneyButton
-          label={t(`transfers.review.action.${timing}`, { amount })}
-          action={action}
-          onPress={submitTransfer}
-        />
-      }
+    <ReviewScreen
+      {...screen}
+      title={t('transfers.review.title')}
+      label={t(`transfers.review.label.${timing}`)}
+      amountCents={amountCents}
+      note={describeTiming(draft)}
+      confirmLabel={t(`transfers.review.action.${timing}`, { amount: formatAmount(amountCents) })}
     >
-      <AmountHero label={t(`transfers.review.label.${timing}`)} amountCents={amountCents} />
       <TransferSummary
         fromName={formatAccountName(source)}
         toName={formatAccountName(destination)}
@@ -101,13 +48,6 @@ export function TransferReview({ draft, amountCents, onEdit }: TransferReviewPro
         memo={memo}
         arrival={formatArrival(estimate)}
       />
-      <Notice
-        body={
-          scheduledFor
-            ? t('transfers.review.scheduledNote', { date: formatShortDate(scheduledFor) })
-            : immediateNote
-        }
-      />
-    </Screen>
+    </ReviewScreen>
   );
 }

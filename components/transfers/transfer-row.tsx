@@ -40,7 +40,6 @@ export function TransferRow({ transfer, updatedAt }: TransferRowProps): ReactEle
           : t('transfers.toName', { name: removeAccountMask(toName) })
       }
       subtitle={[formatDay(scheduledFor), note].filter(Boolean).join(' · ')}
-      subtitleLineCount={1}
       leading={
         <IconDisc
           name={isFromBank ? 'south-west' : 'north-east'}

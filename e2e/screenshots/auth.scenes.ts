@@ -1,4 +1,5 @@
 import { capture } from '../support/capture';
+import { fillAddress, fillPersonalDetails } from '../support/onboarding';
 import {
   createEmailAddress,
   createOwner,
@@ -20,18 +21,13 @@ test('sign-in and onboarding', async ({ page }) => {
   await capture(page, 'auth/02-code-refused');
 
   await page.getByLabel('Six-digit code').fill(await readSignInCode(email));
-  await page.getByLabel('Legal name').fill('Nora Vega');
+  await expectText(page, 'Tell us who you are');
   await pressButton(page, 'Continue');
   await capture(page, 'auth/03-personal-invalid');
 
-  await pressButton(page, /Date of birth/);
-  await pressButton(page, 'Done');
-  await page.getByLabel('SSN or ITIN').fill('123-45-6789');
+  await fillPersonalDetails(page);
   await pressButton(page, 'Continue');
-  await page.getByLabel('Street address').fill('418 Alder Street');
-  await page.getByLabel('City').fill('Portland');
-  await page.getByRole('combobox', { name: 'State' }).selectOption('OR');
-  await page.getByLabel('ZIP code').fill('97205');
+  await fillAddress(page);
   await capture(page, 'auth/04-address');
 
   await pressButton(page, 'Continue');
@@ -44,7 +40,7 @@ test('sign-in and onboarding', async ({ page }) => {
   await capture(page, 'auth/06-approved');
 
   await pressButton(page, 'Not now');
-  await expectText(page, 'Invoices');
+  await expectText(page, 'Open or link an account');
   await capture(page, 'auth/07-first-home');
 });
 

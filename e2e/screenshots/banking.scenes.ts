@@ -1,4 +1,6 @@
 import { capture } from '../support/capture';
+import { createGoal, TAX_GOAL } from '../support/goals';
+import { respondWithServerError } from '../support/responses';
 import { createOwner, createOwnerWithoutAccount, postToDevConsole } from '../support/server';
 import { expectText, openApp, pressButton, test } from '../support/test';
 
@@ -9,7 +11,7 @@ async function createActiveOwner() {
   const { accountId, linkedAccountId } = owner;
   const outbound = { fromAccountId: accountId, toAccountId: linkedAccountId };
   const scheduledFor = new Date(Date.now() + 9 * DAY_MS).toISOString().slice(0, 10);
-  await owner.api.post('/goals', { name: 'Taxes', ruleType: 'percent', rulePercent: 25 });
+  await createGoal(owner, TAX_GOAL);
   const rejected = await owner.api.post('/transfers', { ...outbound, amountCents: 25_000 });
   await postToDevConsole('/transfer-rejections', { transferId: rejected.id });
   await postToDevConsole('/deposits', {
@@ -29,10 +31,10 @@ async function createActiveOwner() {
 
 test('opening an account and linking a bank', async ({ page }) => {
   await openApp(page, await createOwnerWithoutAccount(), '/money');
-  await expectText(page, 'Get started');
+  await expectText(page, 'Open account');
   await capture(page, 'banking/01-money-empty');
 
-  await pressButton(page, 'Get started');
+  await pressButton(page, 'Open account');
   await expectText(page, 'Cedar Community Bank');
   await capture(page, 'banking/02-open');
 
@@ -77,6 +79,10 @@ test('accounts', async ({ page }) => {
 
   await pressButton(page, 'Statements');
   await capture(page, 'banking/13-statements');
+  await pressButton(page, 'Close');
+
+  await pressButton(page, 'Export');
+  await capture(page, 'banking/21-export');
   await pressButton(page, 'Close');
 
   await pressButton(page, 'Search activity');
@@ -153,4 +159,14 @@ test('transfers', async ({ page }) => {
   await page.context().setOffline(true);
   await expectText(page, "You're offline");
   await capture(page, 'banking/39-money-offline');
+});
+
+test('a transfer without an answer', async ({ page }) => {
+  await openApp(page, await createOwner({ availableCents: 482_500 }), '/transfers/new');
+  await page.getByLabel('Amount').fill('800');
+  await pressButton(page, 'Review transfer');
+  await respondWithServerError(page, '/transfers');
+  await pressButton(page, 'Send $800.00');
+  await expectText(page, 'Checking with the bank');
+  await capture(page, 'banking/41-checking');
 });

@@ -24,11 +24,10 @@ test('a first bill', async ({ page }) => {
 
   await pressButton(page, 'Add payee');
   await page.getByLabel('Amount').fill('84.10');
-  await pressButton(page, 'Review payment');
   await expectText(page, 'Insufficient funds');
   await capture(page, 'bills/05-refused');
 
-  await pressButton(page, /Send on/);
+  await pressButton(page, /^Today/);
   await page.getByLabel('Date picker').fill(await getOwnerDate(owner, 1));
   await pressButton(page, 'Done');
   await pressButton(page, 'Review payment');
@@ -39,7 +38,7 @@ test('a first bill', async ({ page }) => {
   await capture(page, 'bills/07-receipt');
 
   await pressButton(page, 'View payment');
-  await expectText(page, 'We’ll send this on');
+  await expectText(page, "We'll send this on");
   await capture(page, 'bills/08-scheduled');
 
   await pressButton(page, 'Cancel payment');
@@ -65,7 +64,7 @@ test('bills in use', async ({ page }) => {
   await capture(page, 'bills/10-list');
 
   await pressButton(page, /Failed/);
-  await expectText(page, 'This wasn’t paid');
+  await expectText(page, "This wasn't paid");
   await capture(page, 'bills/11-failed');
 
   await pressButton(page, 'Back');

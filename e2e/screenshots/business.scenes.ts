@@ -1,5 +1,6 @@
 import { capture, PAGE_SIZES } from '../support/capture';
 import { API_URL } from '../support/environment';
+import { submitFiling } from '../support/formations';
 import { signInToConsole } from '../support/protection';
 import { createOwner, postToDevConsole, signIn } from '../support/server';
 import { expectText, openApp, pressButton, test } from '../support/test';
@@ -7,21 +8,6 @@ import { expectText, openApp, pressButton, test } from '../support/test';
 /** A filed name is taken from then on, so each run files a name of its own. */
 function createCompanyName() {
   return `Vega Studio ${1000 + Math.floor(Math.random() * 9000)} LLC`;
-}
-
-async function submitFiling(owner, name: string) {
-  const { id } = await owner.api.post('/formations', {
-    entityType: 'llc',
-    state: 'WY',
-    name,
-    members: [
-      { name: 'Nora Vega', percent: 60 },
-      { name: 'Sam Okafor', percent: 40 },
-    ],
-    registeredAgent: { kind: 'provided' },
-  });
-  await owner.api.post(`/formations/${id}/submit`);
-  return id;
 }
 
 test('incorporate wizard', async ({ page }) => {
@@ -67,7 +53,7 @@ test('incorporate wizard', async ({ page }) => {
 
   await pressButton(page, 'Continue');
   await page.getByRole('radio', { name: /My own agent/ }).click();
-  await page.getByLabel('Agent’s name').fill('Kim Vega');
+  await page.getByLabel("Agent's name").fill('Kim Vega');
   await page.getByLabel('Street address').fill('9 Elm Street');
   await page.getByLabel('City').fill('Casper');
   await page.getByLabel('ZIP code').fill('97205');
@@ -106,7 +92,7 @@ test('filing tracker', async ({ page }) => {
   await capture(page, 'business/13-correction');
 
   await pressButton(page, 'Submit filing');
-  await expectText(page, 'Your filing is submitted.');
+  await expectText(page, 'Filing submitted');
   await postToDevConsole('/formation-approvals', { formationId });
   await postToDevConsole('/filing-decisions', { formationId });
   await pressButton(page, 'Back');
@@ -123,6 +109,9 @@ test('filing tracker', async ({ page }) => {
   await pressButton(page, /Vega Studio/);
   await expectText(page, 'Copy EIN');
   await capture(page, 'business/16-ein');
+
+  await pressButton(page, 'Use the company name');
+  await expectText(page, 'New invoices will use your company name');
 });
 
 test('filings queue', async ({ page }) => {
@@ -164,7 +153,7 @@ test('settings', async ({ page }) => {
   await pressButton(page, 'Remove Unknown device');
   await capture(page, 'settings/06-remove-device');
   await pressButton(page, 'Remove device');
-  await expectText(page, 'Unknown device is signed out.');
+  await expectText(page, 'Unknown device is signed out');
 
   await pressButton(page, 'Back');
   await pressButton(page, 'Delete my data');
@@ -172,7 +161,8 @@ test('settings', async ({ page }) => {
   await capture(page, 'settings/07-delete-blocked');
 
   await pressButton(page, /Move out/);
-  await expectText(page, 'Business checking');
+  await expectText(page, 'From · $8,412.60 available');
+  await capture(page, 'settings/13-move-out');
 });
 
 test('account deletion', async ({ page }) => {

@@ -1,4 +1,7 @@
+import { addPayee } from '../support/bills';
 import { capture } from '../support/capture';
+import { createGoal, MONTHLY_GOAL, TAX_GOAL } from '../support/goals';
+import { editResponse } from '../support/responses';
 import { createOwner, createOwnerWithoutAccount, postToDevConsole } from '../support/server';
 import { expectText, openApp, pressButton, test } from '../support/test';
 
@@ -23,22 +26,9 @@ test('a first goal', async ({ page }) => {
 
 test('goals in use', async ({ page }) => {
   const owner = await createOwner({ availableCents: 420_000 });
-  await owner.api.post('/goals', {
-    name: 'Taxes',
-    ruleType: 'percent',
-    rulePercent: 25,
-    targetCents: 500_000,
-    isTaxGoal: true,
-  });
-  const laptop = {
-    name: 'New laptop',
-    ruleType: 'monthly',
-    ruleMonthlyCents: 25_000,
-    targetCents: 240_000,
-  };
-  const laptopGoal = await owner.api.post('/goals', laptop);
-  await owner.api.post(`/goals/${laptopGoal.id}/add`, { amountCents: 75_000 });
-  await owner.api.post('/goals', {
+  await createGoal(owner, TAX_GOAL);
+  await createGoal(owner, MONTHLY_GOAL, 75_000);
+  await createGoal(owner, {
     name: 'Slow months',
     ruleType: 'percent',
     rulePercent: 5,
@@ -86,4 +76,51 @@ test('goals without a Paidwick account', async ({ page }) => {
   await openApp(page, await createOwnerWithoutAccount(), '/goals');
   await expectText(page, 'Goals need a Paidwick account');
   await capture(page, 'goals/12-needs-account');
+});
+
+test('a skipped sweep', async ({ page }) => {
+  const owner = await createOwner({ availableCents: 80_000 });
+  const goal = await createGoal(owner, MONTHLY_GOAL, 75_000);
+  const skippedSweep = {
+    id: 'skipped',
+    reason: 'skipped',
+    detail: 'February savings',
+    amountCents: 25_000,
+  };
+  await editResponse(page, `/goals/${goal.id}/movements`, ({ items }) =>
+    items.unshift({ ...items[0], ...skippedSweep }),
+  );
+  await openApp(page, owner, `/goals/${goal.id}`);
+  await expectText(page, 'Skipped');
+  await capture(page, 'goals/14-skipped');
+});
+
+test('paying estimated tax', async ({ page }) => {
+  const owner = await createOwner({ availableCents: 620_000 });
+  const goal = await createGoal(owner, TAX_GOAL, 388_000);
+  await addPayee(owner, 'Federal Tax Office Estimated', '20271040');
+  await openApp(page, owner, `/goals/${goal.id}`);
+  await pressButton(page, 'Pay estimated tax');
+  await expectText(page, 'Your payees');
+  await capture(page, 'goals/20-tax-office');
+
+  await pressButton(page, /Account ··1040/);
+  await page.getByLabel('Amount').fill('4000');
+  await expectText(page, '$120.00 of this');
+  await capture(page, 'goals/21-tax-payment');
+
+  await pressButton(page, /From · /);
+  await capture(page, 'goals/22-tax-source');
+  await pressButton(page, 'Close');
+
+  await pressButton(page, 'Review payment');
+  await capture(page, 'goals/23-tax-review');
+
+  await pressButton(page, 'Pay $4,000.00 now');
+  await expectText(page, 'Payment sent');
+  await capture(page, 'goals/24-tax-receipt');
+
+  await pressButton(page, 'Done');
+  await expectText(page, '−$3,880.00');
+  await capture(page, 'goals/25-tax-paid');
 });

@@ -31,18 +31,25 @@ export interface ActivityFilter {
   clear(): void;
 }
 
-function getDateRange(
-  { period, from, to }: FilterValues,
+/** Returns the first and last dates of a calendar period, as `YYYY-MM-DD`. */
+export function getCalendarRange(
+  period: keyof typeof CALENDAR_PERIODS,
   today: string,
-): { from?: string; to?: string } {
-  if (period === 'any') return {};
-  if (period === 'custom') return { from, to };
+): { from: string; to: string } {
   const { unit, offset } = CALENDAR_PERIODS[period];
   const date = moment(today).subtract(offset, unit);
   return {
     from: date.startOf(unit).format('YYYY-MM-DD'),
     to: date.endOf(unit).format('YYYY-MM-DD'),
   };
+}
+
+function getDateRange(
+  { period, from, to }: FilterValues,
+  today: string,
+): { from?: string; to?: string } {
+  if (period === 'any') return {};
+  return period === 'custom' ? { from, to } : getCalendarRange(period, today);
 }
 
 export function useActivityFilter(): ActivityFilter {

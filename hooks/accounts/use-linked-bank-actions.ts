@@ -30,7 +30,7 @@ export function useLinkedBankActions(account: Account): LinkedBankActions {
     ...syncLinkedAccountMutation(),
     onSuccess: ({ needsReconnect }) =>
       needsReconnect
-        ? showToast(t('accounts.linked.reconnectTitle'), 'error')
+        ? showToast(t('accounts.alerts.reconnect.title', { name: account.institution }), 'error')
         : showToast(t('accounts.linked.syncDone')),
     onError: showErrorToast,
   });

@@ -88,7 +88,7 @@ export function useFormationWizard(formation: Formation | undefined): FormationW
     return data;
   }
 
-  function close(): void {
+  function closeWizard(): void {
     isClosing.current = true;
     goBack();
   }
@@ -107,7 +107,7 @@ export function useFormationWizard(formation: Formation | undefined): FormationW
     mutationFn: saveDraft,
     onSuccess() {
       showToast(t('business.wizard.saved'));
-      close();
+      closeWizard();
     },
   });
   const submission = useMutation({
@@ -153,7 +153,7 @@ export function useFormationWizard(formation: Formation | undefined): FormationW
 
   function saveAndClose(): void {
     if (isDirty) closingSave.mutate(step);
-    else close();
+    else closeWizard();
   }
 
   function goToPreviousStep(): void {
@@ -177,7 +177,7 @@ export function useFormationWizard(formation: Formation | undefined): FormationW
     editStep: (editedStep) => openStep(editedStep, true),
     goToPreviousStep,
     saveAndClose,
-    closeWithoutSaving: close,
+    closeWithoutSaving: closeWizard,
     keepEditing: closingSave.reset,
   };
 }

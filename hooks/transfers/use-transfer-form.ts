@@ -19,7 +19,8 @@ export interface TransferValues {
 export interface TransferDraft {
   source: Account;
   destination: Account;
-  amountCents: number | null;
+  /** Zero while the amount is empty or invalid. */
+  amountCents: number;
   memo: string;
   /** Set only for a later date, so that a form left open past midnight still means "now". */
   scheduledFor: string | undefined;
@@ -50,7 +51,7 @@ export function useTransferForm(accounts: Account[], initialValues: TransferValu
   const otherAccounts = accounts.filter((account) => account !== source);
   const destination = otherAccounts.find(({ id }) => id === values.toAccountId) ?? otherAccounts[0];
   if (!source || !destination) return { form, draft: null };
-  const amountCents = readAmountCents(values.amount);
+  const amountCents = readAmountCents(values.amount) ?? 0;
   return {
     form,
     draft: { source, destination, amountCents, memo: values.memo.trim(), scheduledFor, estimate },

@@ -1,12 +1,7 @@
+import { formatRoundAmount } from '@/lib/amounts';
 import type { Goal } from '@/lib/api/generated';
 import { formatShortDate } from '@/lib/dates';
 import { i18n } from '@/lib/i18n';
-import { formatAmount, formatAmountParts } from '@/shared/amounts';
-
-/** "$5,000" for whole dollars, and "$49.50" otherwise. */
-export function formatRoundAmount(amountCents: number): string {
-  return amountCents % 100 === 0 ? formatAmountParts(amountCents).whole : formatAmount(amountCents);
-}
 
 /** "25% of each payment and deposit". */
 export function describeRule({ ruleMonthlyCents, rulePercent }: Goal): string {

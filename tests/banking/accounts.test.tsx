@@ -116,6 +116,21 @@ test("shares a past month's statement", async () => {
   });
 });
 
+test("exports last year's transactions", async () => {
+  api.onGet('/accounts/account-1/transactions.csv').reply(200, 'csv');
+  await openAccountScreen('/accounts/account-1');
+
+  await pressButton('Export');
+  await pressButton(/^Last year/);
+
+  expect(api.history.get.at(-1).params).toEqual({ from: '2026-01-01', to: '2026-12-31' });
+  expect(services.documents.shareFile).toHaveBeenCalledWith({
+    bytes: 'csv',
+    fileName: 'transactions-4824-2026-01-01-2026-12-31.csv',
+    mimeType: 'text/csv',
+  });
+});
+
 test('shows why a bank cannot be removed', async () => {
   api
     .onDelete('/accounts/account-2')

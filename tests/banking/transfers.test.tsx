@@ -107,6 +107,6 @@ test('cancels a scheduled transfer after a confirmation', async () => {
   await pressButton('Cancel transfer');
   await pressButton('Cancel transfer');
 
-  expect(await screen.findByText('Transfer cancelled')).toBeOnTheScreen();
+  expect(await screen.findByText('Transfer canceled')).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Cancel transfer' })).toBeNull();
 });

@@ -1,6 +1,6 @@
 import { dehydrate } from '@tanstack/react-query';
 import { screen } from '@testing-library/react-native';
-import { persistOptions, queryClient } from '@/lib/api/query-client';
+import { createPersistOptions, queryClient } from '@/lib/api/query-client';
 import { buildFormation } from '../fixtures/business';
 import { buildPage, buildProblemReply } from '../fixtures/responses';
 import {
@@ -85,7 +85,7 @@ test('copies the issued EIN and does not save it on the phone', async () => {
 
   await pressButton('Copy EIN');
 
-  const savedCache = dehydrate(queryClient, persistOptions.dehydrateOptions);
+  const savedCache = dehydrate(queryClient, createPersistOptions().dehydrateOptions);
   expect(services.copyText).toHaveBeenCalledWith('88-1234567');
   expect(JSON.stringify(savedCache)).not.toContain('88-1234567');
 });

@@ -86,7 +86,7 @@ describe('bills', () => {
     await typeText('Account number', '8802-14417');
     await pressButton('Add payee');
     await typeText('Amount', '84.10');
-    await pressButton(/Send on/);
+    await pressButton(/^Today/);
     await typeText('Date picker', '2027-01-12');
     await pressButton('Review payment');
     await pressButton('Schedule $84.10');
@@ -98,24 +98,23 @@ describe('bills', () => {
   });
 
   test('cancels a scheduled payment after a confirmation', async () => {
-    const cancelledPayment = buildBillPayment({ status: 'cancelled' });
+    const canceledPayment = buildBillPayment({ status: 'cancelled' });
     api.onGet('/bill-payments/payment-1').replyOnce(200, buildBillPayment());
-    api.onGet('/bill-payments/payment-1').reply(200, cancelledPayment);
-    api.onPost('/bill-payments/payment-1/cancel').reply(200, cancelledPayment);
+    api.onGet('/bill-payments/payment-1').reply(200, canceledPayment);
+    api.onPost('/bill-payments/payment-1/cancel').reply(200, canceledPayment);
     await renderApp('/bills/payments/payment-1');
 
     await pressButton('Cancel payment');
     await pressButton('Cancel payment');
 
     expect(api.history.post.map(({ url }) => url)).toEqual(['/bill-payments/payment-1/cancel']);
-    expect(await screen.findByText('Cancelled')).toBeOnTheScreen();
+    expect(await screen.findByText('Canceled')).toBeOnTheScreen();
   });
 
   test('blocks a payment today that exceeds the available amount', async () => {
     await renderApp('/bills/pay?payeeId=payee-1');
 
     await typeText('Amount', '120');
-    await pressButton('Review payment');
 
     expect(
       await screen.findByText('Insufficient funds. You have $100.00 available.'),
@@ -148,5 +147,38 @@ describe('bills', () => {
 
     expect(await screen.findByText('Unknown account.')).toBeOnTheScreen();
     expect(screen.queryByText('Payment sent')).toBeNull();
+  });
+});
+
+describe('estimated tax', () => {
+  beforeEach(() => {
+    const taxOffice = buildPayee({ name: 'Federal Tax Office', category: 'tax' });
+    api.onGet('/goals').reply(200, buildGoalList([buildGoal({ balanceCents: 30_000 })]));
+    api.onGet('/billers?query=&category=tax').reply(200, buildPage([]));
+    api.onGet('/payees').reply(200, buildPage([taxOffice]));
+    api.onGet('/payees/payee-1').reply(200, taxOffice);
+  });
+
+  test('pays a saved tax office from the goal', async () => {
+    api.onPost('/bill-payments').reply(201, buildBillPayment());
+    await renderApp('/goals/goal-1');
+
+    await pressButton('Pay estimated tax');
+    await pressButton(/Federal Tax Office/);
+    await pressButton('Use all $300.00');
+    await pressButton('Review payment');
+    await pressButton('Pay $300.00 now');
+
+    expect(listRequestBodies('post', '/bill-payments')).toEqual([
+      { payeeId: 'payee-1', goalId: 'goal-1', amountCents: 30_000, sendOn: '2027-01-11' },
+    ]);
+  });
+
+  test('names the part that the goal cannot cover', async () => {
+    await renderApp('/bills/pay?payeeId=payee-1&goalId=goal-1');
+
+    await typeText('Amount', '360');
+
+    expect(screen.getByText('$60.00 of this comes from Business checking.')).toBeOnTheScreen();
   });
 });

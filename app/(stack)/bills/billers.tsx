@@ -1,15 +1,19 @@
-import { useLocalSearchParams } from 'expo-router';
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { AccountGate } from '@/components/accounts/account-gate';
 import { BillerSearch } from '@/components/bills/biller-search';
-import { BILLER_CATEGORIES } from '@/shared/bills';
 
 export default function BillersScreen(): ReactElement {
-  const params = useLocalSearchParams<{ category?: string }>();
-  const initialCategory = BILLER_CATEGORIES.find((category) => category === params.category);
+  const { t } = useTranslation();
   return (
     <AccountGate feature="bills">
-      {() => <BillerSearch initialCategory={initialCategory} />}
+      {() => (
+        <BillerSearch
+          title={t('bills.search.title')}
+          onSelectPayee={({ id }) => router.replace(`/bills/pay?payeeId=${id}`)}
+        />
+      )}
     </AccountGate>
   );
 }

@@ -5,13 +5,23 @@ import { PayeeLoader } from '@/components/bills/payee-loader';
 import { PaymentFlow } from '@/components/bills/payment-flow';
 
 export default function PayBillScreen(): ReactElement {
-  const { payeeId } = useLocalSearchParams<{ payeeId?: string }>();
+  const {
+    payeeId,
+    goalId = '',
+    amount = '',
+  } = useLocalSearchParams<Partial<Record<'payeeId' | 'goalId' | 'amount', string>>>();
   if (!payeeId) return <Redirect href="/bills" />;
   return (
     <AccountGate feature="bills">
       {(account) => (
         <PayeeLoader id={payeeId}>
-          {(payee) => <PaymentFlow payee={payee} account={account} />}
+          {(payee) => (
+            <PaymentFlow
+              payee={payee}
+              account={account}
+              initialValues={{ amount, goalId, sendOn: '' }}
+            />
+          )}
         </PayeeLoader>
       )}
     </AccountGate>

@@ -1,14 +1,17 @@
 import { router, useLocalSearchParams } from 'expo-router';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TransferForm } from '@/components/transfers/transfer-form';
+import { TransferReceipt } from '@/components/transfers/transfer-receipt';
 import { TransferReview } from '@/components/transfers/transfer-review';
 import { EmptyState } from '@/components/ui/empty-state';
 import { StackHeader } from '@/components/ui/header';
 import { QueryScreen } from '@/components/ui/query-screen';
 import { useAccounts } from '@/hooks/accounts/use-accounts';
-import { useTransferForm } from '@/hooks/transfers/use-transfer-form';
-import { useDiscardGuard } from '@/hooks/use-discard-guard';
+import { useTransferForm, type TransferDraft } from '@/hooks/transfers/use-transfer-form';
+import { useMoneyAction } from '@/hooks/use-money-action';
+import { useReviewStep } from '@/hooks/use-review-step';
+import { formatAmount } from '@/shared/amounts';
 
 export default function NewTransferScreen(): ReactElement {
   const { t } = useTranslation();
@@ -27,12 +30,20 @@ export default function NewTransferScreen(): ReactElement {
     memo,
     scheduledFor: '',
   });
-  const [isReviewing, setIsReviewing] = useState(false);
   const { dirtyFields } = form.formState;
-  const discardGuard = useDiscardGuard(
-    !isReviewing && Boolean(dirtyFields.amount || dirtyFields.memo),
-  );
+  const action = useMoneyAction('createTransfer');
+  const review = useReviewStep(Boolean(dirtyFields.amount || dirtyFields.memo), action);
 
+  function submitTransfer(transfer: TransferDraft): void {
+    const { source, destination, amountCents, scheduledFor } = transfer;
+    const accountIds = { fromAccountId: source.id, toAccountId: destination.id };
+    action.submit({
+      variables: { body: { ...accountIds, amountCents, memo: transfer.memo, scheduledFor } },
+      summary: t('transfers.review.summary', { amount: formatAmount(amountCents) }),
+    });
+  }
+
+  if (action.result) return <TransferReceipt transfer={action.result} />;
   if (!draft) {
     return (
       <QueryScreen
@@ -53,24 +64,20 @@ export default function NewTransferScreen(): ReactElement {
       </QueryScreen>
     );
   }
-  if (isReviewing && draft.amountCents !== null) {
+  if (review.isOpen) {
     return (
       <TransferReview
         draft={draft}
-        amountCents={draft.amountCents}
-        onEdit={() => setIsReviewing(false)}
+        review={review}
+        action={action}
+        onConfirm={() => submitTransfer(draft)}
       />
     );
   }
   return (
     <>
-      <TransferForm
-        form={form}
-        draft={draft}
-        accounts={accounts}
-        onReview={() => setIsReviewing(true)}
-      />
-      {discardGuard.sheet}
+      <TransferForm form={form} draft={draft} accounts={accounts} onReview={review.openReview} />
+      {review.discardSheet}
     </>
   );
 }

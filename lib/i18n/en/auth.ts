@@ -2,13 +2,14 @@ export const auth = {
   welcome: {
     title: 'Banking that gets you paid',
     benefits: {
-      invoices: 'Invoices that pay on a date you can count on',
-      tax: 'Tax money set aside from every payment',
+      invoices: 'Get paid even when clients are late',
+      tax: 'Tax set aside from every payment',
       company: 'Cards, bills and your LLC in one place',
     },
+    picture: { invoice: 'Your invoice', paid: 'Paid', tax: 'Taxes · {{percent}}%' },
     email: 'Email',
     emailPlaceholder: 'you@example.com',
-    emailHint: "We'll email you a code to sign in or get started.",
+    emailHint: "New or returning, we'll email you a code.",
     disclosure: 'Paidwick is not a bank. Deposits are held by an FDIC-insured partner bank.',
     terms: 'Terms',
     privacy: 'Privacy',
@@ -19,7 +20,7 @@ export const auth = {
     label: 'Six-digit code',
     submit: 'Sign in',
     resend: 'Send a new code',
-    resent: 'We sent a new code.',
+    resent: 'New code sent',
   },
   lock: {
     title: 'Paidwick is locked',
@@ -35,7 +36,6 @@ export const auth = {
     checkAgain: "I've set a passcode",
   },
   signOut: 'Sign out',
-  settings: 'Settings',
   onboarding: {
     step: 'Step {{number}} of {{total}}',
     personal: {
@@ -77,8 +77,6 @@ export const auth = {
     approved: {
       title: "You're verified",
       body: 'Choose where you get paid. You can add the other at any time.',
-      open: 'Open account',
-      link: 'Link existing bank',
       later: 'Not now',
     },
     rejected: {

@@ -46,7 +46,7 @@ export const business = {
   wizard: {
     step: 'Step {{number}} of {{total}}',
     saveAndClose: 'Save and close',
-    saved: 'Saved. Pick it up any time.',
+    saved: 'Draft saved',
     unsavedTitle: "We couldn't save your changes",
     unsavedBody: 'If you leave now, you lose what you changed on this step.',
     leave: 'Leave anyway',
@@ -58,7 +58,7 @@ export const business = {
         detail: 'Profit goes on your own tax return. Little paperwork, and no board.',
       },
       c_corp: {
-        subtitle: 'Suits raising investment',
+        subtitle: 'For raising investment',
         detail: 'Pays its own tax and can issue stock. Needs a board and yearly meetings.',
       },
     },
@@ -88,7 +88,7 @@ export const business = {
       takenBody: 'Try adding or changing a word. A different ending is not enough.',
       chooseAnother: 'Choose another name.',
       unchecked: "We couldn't check this name. We'll check again when you submit.",
-      flagged: 'Names with “{{word}}” get a closer review and may need a regulator’s consent.',
+      flagged: "Names with “{{word}}” get a closer review and may need a regulator's consent.",
     },
     members: {
       title: 'Who owns it?',
@@ -109,11 +109,11 @@ export const business = {
     agent: {
       title: 'Choose a registered agent',
       body: 'Every company needs someone in its state to receive legal mail.',
-      provided: 'Our partner’s agent',
+      provided: "Our partner's agent",
       providedSubtitle: 'No address of your own needed',
       own: 'My own agent',
       ownSubtitle: 'A person or firm with a street address in {{state}}',
-      name: 'Agent’s name',
+      name: "Agent's name",
       postOfficeBox: "Use a street address. The state doesn't accept a P.O. box.",
       invalidZip: 'Enter a ZIP code in {{state}}.',
     },
@@ -127,7 +127,7 @@ export const business = {
       costs: 'Costs',
       notCharged: 'Submitting takes nothing from your account. This is not legal or tax advice.',
       submit: 'Submit filing',
-      submitted: 'Your filing is submitted.',
+      submitted: 'Filing submitted',
     },
   },
   tracker: {
@@ -138,7 +138,7 @@ export const business = {
     discard: 'Discard filing',
     discardTitle: 'Discard this filing?',
     discardBody: 'What you entered is deleted. You can start again at any time.',
-    discarded: 'The filing is discarded.',
+    discarded: 'Filing discarded',
     details: 'Details',
     fileNumber: 'State file number',
     steps: {
@@ -155,16 +155,21 @@ export const business = {
       einWaiting: 'Waiting for the IRS',
     },
   },
+  invoiceName: {
+    body: 'Your invoices still say {{name}}.',
+    action: 'Use the company name',
+    saved: 'New invoices will use your company name',
+  },
   ein: {
     label: 'Employer Identification Number',
     copy: 'Copy EIN',
-    copied: 'EIN copied.',
+    copied: 'EIN copied',
     request: 'Request EIN',
     requestTitle: 'Request your EIN',
     requestBody:
       "An EIN is your company's tax number, so you can keep your SSN off forms. We name you as the responsible party, using the identity you already verified. It's free.",
     send: 'Send request to the IRS',
-    requested: 'Your EIN is requested.',
+    requested: 'EIN requested',
     refusedTitle: "Your EIN wasn't issued",
   },
 } as const;

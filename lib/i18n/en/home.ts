@@ -1,11 +1,7 @@
 export const home = {
   notifications: 'Notifications',
   unreadNotifications: 'Notifications, {{count}} unread',
-  settings: 'Settings',
-  available: 'Available to spend',
   inLinkedBanks: 'In your linked banks',
-  setAside: 'Set aside',
-  linkedBanks: 'Linked banks',
   total: 'Total',
   actions: { invoice: 'Invoice', transfer: 'Transfer', payBill: 'Pay bill', charge: 'Charge' },
   invoices: {
@@ -26,32 +22,9 @@ export const home = {
     bill_payment: 'Bill payment · {{day}}',
   },
   accounts: 'Accounts',
-  empty: {
-    title: 'Open or link an account',
-    body: 'Choose where your clients’ payments land. It takes about a minute.',
-    open: 'Open account',
-    link: 'Link existing bank',
-  },
-  alerts: {
-    frozen: {
-      title: 'Your account is frozen',
-      body: 'Money can come in, but it can’t go out.',
-      action: 'View account',
-    },
-    negative: {
-      title: 'Your account is below zero',
-      body: 'Add {{amount}} to make transfers and pay bills again.',
-      action: 'Add money',
-    },
-    dispute: {
-      title: 'A client disputed {{amount}}',
-      body: 'Respond by {{deadline}}.',
-      action: 'Respond',
-    },
-    reconnect: {
-      title: 'Reconnect {{institution}}',
-      body: 'Its balance here may be out of date.',
-      action: 'Reconnect',
-    },
+  dispute: {
+    title: 'A client disputed {{amount}}',
+    body: 'Respond by {{deadline}}.',
+    action: 'Respond',
   },
 } as const;

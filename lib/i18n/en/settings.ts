@@ -1,7 +1,6 @@
 export const settings = {
   title: 'Settings',
   sections: { account: 'Account', help: 'Help and legal' },
-  linkedBanks: 'Linked banks',
   legal: {
     terms: 'Terms of service',
     privacy: 'Privacy policy',
@@ -20,7 +19,7 @@ export const settings = {
     identityNote: 'To change these, contact support.',
     email: 'Email',
     save: 'Save changes',
-    saved: 'Your details are saved.',
+    saved: 'Changes saved',
     invoiceNote: 'Invoices you have already sent keep their name and address.',
     timeZone: 'Time zone',
     timeZoneHint: 'Decides when your day starts, for due dates and scheduled payments.',
@@ -44,8 +43,8 @@ export const settings = {
     remove: 'Remove logo',
     removeTitle: 'Remove your logo?',
     removeBody: 'Your invoices will show your business name on its own.',
-    saved: 'Your logo is saved.',
-    removed: 'Your logo is removed.',
+    saved: 'Logo saved',
+    removed: 'Logo removed',
     tooLarge: 'That image is too large. The limit is 1 MB.',
   },
   devices: {
@@ -59,7 +58,7 @@ export const settings = {
     removeBody:
       "It's signed out at once and gets no more alerts. Signing in again needs a code from your email.",
     confirm: 'Remove device',
-    removed: '{{name}} is signed out.',
+    removed: '{{name}} is signed out',
   },
   deletion: {
     title: 'Delete my data',
@@ -82,7 +81,7 @@ export const settings = {
         done: 'Nothing scheduled',
         open_one: 'Cancel 1 scheduled payment',
         open_other: 'Cancel {{count}} scheduled payments',
-        hint: 'Transfers and bills with a future date.',
+        hint: 'They are under Coming up on Home.',
       },
       pending: {
         done: 'Nothing pending',
@@ -127,6 +126,6 @@ export const settings = {
     confirmLabel: 'Type DELETE to confirm',
     confirmError: 'Type the word DELETE.',
     confirm: 'Delete forever',
-    done: 'Your account is deleted.',
+    done: 'Account deleted',
   },
 } as const;

@@ -21,7 +21,7 @@ export const transfers = {
     completed: 'Arrived',
     failed: 'Failed',
     returned: 'Returned',
-    cancelled: 'Cancelled',
+    cancelled: 'Canceled',
   },
   list: {
     scheduled: 'Scheduled',
@@ -37,9 +37,6 @@ export const transfers = {
     toTitle: 'Transfer to',
     dateTitle: 'Send on',
     memoPlaceholder: 'What is this for?',
-    insufficientFunds: 'Insufficient funds. You have {{amount}} available.',
-    frozen: "Your account is frozen, so money can't leave it.",
-    reconnect: 'Reconnect {{name}} before you move money from it.',
     review: 'Review transfer',
     needsAccountTitle: 'Add a second account',
     needsAccountBody: 'A transfer moves money between two of your accounts.',
@@ -50,8 +47,8 @@ export const transfers = {
     action: { now: 'Send {{amount}}', later: 'Schedule {{amount}}' },
     scheduledNote: 'Nothing is held until {{date}}. You can cancel any time before that day.',
     inboundNote:
-      "You can spend this money once it arrives. It can't be cancelled after you send it.",
-    outboundNote: "This can't be cancelled after you send it.",
+      "You can spend this money once it arrives. It can't be canceled after you send it.",
+    outboundNote: "This can't be canceled after you send it.",
     summary: 'Your {{amount}} transfer',
   },
   receipt: {
@@ -74,6 +71,6 @@ export const transfers = {
     cancelTitle: 'Cancel this transfer?',
     cancelBody: "{{amount}} won't be sent on {{date}}.",
     keep: 'Keep it',
-    cancelled: 'Transfer cancelled',
+    cancelled: 'Transfer canceled',
   },
 } as const;

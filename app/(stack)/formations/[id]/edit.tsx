@@ -1,9 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { FormationWizard } from '@/components/formations/formation-wizard';
+import { FallbackScreen } from '@/components/ui/fallback-screen';
 import { StackHeader } from '@/components/ui/header';
-import { QueryFallback } from '@/components/ui/query-status';
-import { Screen } from '@/components/ui/screen';
 import { ListSkeleton } from '@/components/ui/skeleton';
 import { useFormation } from '@/hooks/formations/use-formation';
 
@@ -12,8 +11,10 @@ export default function EditFormationScreen(): ReactElement {
   const query = useFormation(id);
   if (query.data) return <FormationWizard formation={query.data} />;
   return (
-    <Screen header={<StackHeader leading="close" />}>
-      <QueryFallback query={query} skeleton={<ListSkeleton />} />
-    </Screen>
+    <FallbackScreen
+      header={<StackHeader leading="close" />}
+      query={query}
+      skeleton={<ListSkeleton />}
+    />
   );
 }

@@ -2,6 +2,7 @@ import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { BusinessNameOffer } from '@/components/formations/business-name-offer';
 import { DiscardButton } from '@/components/formations/discard-button';
 import { EinCard, EinRequestButton } from '@/components/formations/ein';
 import { FilingDetails } from '@/components/formations/filing-details';
@@ -44,6 +45,7 @@ function FilingTracker({ formation }: { formation: Formation }): ReactElement {
         <Notice tone="error" title={t('business.ein.refusedTitle')} body={einFailureReason} />
       ) : null}
       {ein ? <EinCard ein={ein} /> : null}
+      {formation.status === 'filed' && <BusinessNameOffer name={name} />}
       {stage !== 'draft' && <Timeline steps={buildTimeline(formation)} />}
       <SectionHeader title={t('business.tracker.details')} />
       <FilingDetails filing={formation} fileNumber={fileNumber} />
