@@ -1,14 +1,14 @@
 import { useEffect, useRef } from 'react';
 
-/** Calls `refetch` when `version` changes. Undefined means not loaded, and is not a version. */
+/** Refetches dependent queries when `version` changes, such as after their record was refreshed. */
 export function useRefetchOnChange(
-  version: string | number | null | undefined,
+  version: string | number | undefined,
   refetch: () => Promise<unknown>,
 ): void {
-  const previousVersion = useRef(version);
+  const fetchedVersion = useRef(version);
   useEffect(() => {
-    const areBothLoaded = previousVersion.current !== undefined && version !== undefined;
-    if (areBothLoaded && previousVersion.current !== version) void refetch();
-    previousVersion.current = version;
+    if (fetchedVersion.current === version) return;
+    fetchedVersion.current = version;
+    void refetch();
   }, [version, refetch]);
 }

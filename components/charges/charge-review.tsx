@@ -33,12 +33,14 @@ function ChannelOptions({
   draft,
   quote: { savedMethod },
   channel,
+  isDisabled,
   onSelect,
-}: ChoiceProps & { onSelect(channel: ChargeChannel): void }): ReactElement {
+}: ChoiceProps & { isDisabled: boolean; onSelect(channel: ChargeChannel): void }): ReactElement {
   const { t } = useTranslation();
   const hasReader = useDeviceServices().reader !== null;
   const bindOption = (option: ChargeChannel) => ({
     isSelected: channel === option,
+    isDisabled,
     onPress: () => onSelect(option),
   });
   return (
@@ -175,7 +177,11 @@ export function ChargeReview({
           />
           <FeeCard {...{ draft, quote, channel }} />
           <SectionHeader title={t('charges.review.channels')} />
-          <ChannelOptions {...{ draft, quote, channel }} onSelect={setSelectedChannel} />
+          <ChannelOptions
+            {...{ draft, quote, channel }}
+            isDisabled={action.isPending}
+            onSelect={setSelectedChannel}
+          />
         </>
       )}
     </QueryScreen>

@@ -137,7 +137,7 @@ export function ReaderPayment({
     <StackHeader title={t('charges.reader.title')}>
       {device && !action.isPending && (
         <IconButton
-          icon="bluetooth-disabled"
+          icon="link-off"
           label={t('charges.reader.disconnect')}
           onPress={disconnectReader}
         />

@@ -60,7 +60,11 @@ export function InvoiceEditor({ id, title, initialValues }: InvoiceEditorProps):
   return (
     <Screen header={header} footer={<EditorFooter form={form} submission={submission} />}>
       {/* An edit during the upload would be missing from the preview and the sent invoice. */}
-      <View className="gap-4" style={{ pointerEvents: submission.pendingAction ? 'none' : 'auto' }}>
+      <View
+        collapsable={false}
+        className="gap-4"
+        style={{ pointerEvents: submission.pendingAction ? 'none' : 'auto' }}
+      >
         <ClientCard
           control={form.control}
           isPickerOpen={isPickerOpen}

@@ -18,7 +18,8 @@ function buildCaption(invoice: Invoice): string | undefined {
       total: formatAmount(totalCents, currency),
     });
   }
-  if (currency === 'USD') return undefined;
+  // A paid invoice settled at the processor's rate, which its payment shows.
+  if (currency === 'USD' || !isInvoiceOpen(invoice)) return undefined;
   return i18n.t('invoices.detail.approximateValue', { amount: formatAmount(totalUsdCents) });
 }
 

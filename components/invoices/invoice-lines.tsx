@@ -65,6 +65,7 @@ export function InvoiceLines({ invoice }: { invoice: Invoice }): ReactElement {
           onPress={() => setIsExpanded(true)}
         />
       )}
+      {invoice.totalCents !== invoice.subtotalCents && <Divider />}
       <TotalRows
         totals={calculateInvoiceTotals(invoice)}
         taxRatePercent={invoice.taxRatePercent}

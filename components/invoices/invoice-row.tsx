@@ -40,7 +40,7 @@ export function InvoiceRow({
   const { id, number, status, currency, clientName, totalCents, totalUsdCents } = invoice;
   const amountCents = isInvoiceOpen(invoice) ? invoice.amountDueCents : totalCents;
   const badge = findRowBadge(invoice, showsStatus);
-  const showsUsdValue = !badge && currency !== 'USD' && totalCents > 0;
+  const showsUsdValue = !badge && status !== 'paid' && currency !== 'USD' && totalCents > 0;
   return (
     <ListRow
       title={showsClient ? clientName : (number ?? t('invoices.invoice'))}

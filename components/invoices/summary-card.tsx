@@ -44,7 +44,7 @@ export function SummaryCard({ summary }: { summary: InvoiceSummary }): ReactElem
       <View className="flex-row flex-wrap justify-between gap-x-2 gap-y-1">
         <Figure label={t('invoices.list.waiting')} amountCents={summary.amountDueUsdCents} />
         <Figure
-          className="items-end"
+          className="grow items-end"
           label={selection ? describeMonth(selection.month) : t('invoices.list.paidRecently')}
           amountCents={selection?.totalUsdCents ?? amounts.reduce((sum, cents) => sum + cents, 0)}
         />

@@ -4,10 +4,10 @@ import { View } from 'react-native';
 import { Notice } from '@/components/ui/notice';
 import { PageTitle } from '@/components/ui/page-title';
 import { Text } from '@/components/ui/text';
+import { formatRoundAmount } from '@/lib/amounts';
 import type { ProtectionOffer, ProtectionOption } from '@/lib/api/generated';
 import { formatShortDate } from '@/lib/dates';
 import { useDeviceServices } from '@/lib/device/services';
-import { formatAmountParts } from '@/shared/amounts';
 import { QuoteCard } from './quote-card';
 
 interface OfferDetailsProps {
@@ -15,12 +15,6 @@ interface OfferDetailsProps {
   option: ProtectionOption;
   isDisabled: boolean;
   onOptionChange(option: ProtectionOption): void;
-}
-
-/** Drops zero cents: "$4,000", but "$375.50". */
-function formatHeadlineAmount({ amountDueCents, currency }: ProtectionOffer['invoice']): string {
-  const { whole, fraction } = formatAmountParts(amountDueCents, currency);
-  return /[1-9]/.test(fraction) ? whole + fraction : whole;
 }
 
 export function OfferDetails(props: OfferDetailsProps): ReactElement {
@@ -36,7 +30,9 @@ export function OfferDetails(props: OfferDetailsProps): ReactElement {
           client: invoice.clientName,
           date: formatShortDate(invoice.dueDate),
         })}
-        title={t('protection.offer.title', { amount: formatHeadlineAmount(invoice) })}
+        title={t('protection.offer.title', {
+          amount: formatRoundAmount(invoice.amountDueCents, invoice.currency),
+        })}
       />
       <View role="radiogroup" className="gap-3">
         {offer.quotes.map((quote) => (

@@ -13,8 +13,11 @@ export function useActivityPolling(isEnabled: boolean): void {
   const { data: newestNotificationId } = useQuery({
     ...listNotificationsOptions({ query: { limit: 1 } }),
     enabled: isEnabled,
+    // Start-up makes no request for this query. The first poll follows one interval later.
+    initialData: { items: [], nextCursor: null },
+    staleTime: Infinity,
     refetchInterval: POLL_INTERVAL_MS,
-    select: ({ items }) => items[0]?.id ?? null,
+    select: ({ items }) => items[0]?.id,
     meta: { isTransient: true },
   });
   useRefetchOnChange(newestNotificationId, () => queryClient.invalidateQueries());

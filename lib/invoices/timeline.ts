@@ -25,11 +25,14 @@ function isListedEvent(event: InvoiceEvent): event is ListedEvent {
   return !OMITTED_KINDS.some((kind) => kind === event.kind);
 }
 
-function buildEventStep({ kind, detail, occurredAt }: ListedEvent): TimelineStep {
+function buildEventStep(
+  { kind, detail, occurredAt }: ListedEvent,
+  reminderCount: number,
+): TimelineStep {
   // The detail of a delivery is its recipient, which the title names where it matters.
   const details = [KINDS_WITHOUT_DETAIL.includes(kind) ? null : detail, formatDateTime(occurredAt)];
   return {
-    title: i18n.t(`invoices.timeline.${kind}`, { recipient: detail ?? '' }),
+    title: i18n.t(`invoices.timeline.${kind}`, { recipient: detail ?? '', count: reminderCount }),
     detail: details.filter(Boolean).join(' · '),
     status: FAILURE_KINDS.includes(kind) ? 'failed' : 'done',
   };
@@ -55,10 +58,13 @@ function buildDueStep(dueDate: string, today: string): TimelineStep {
   };
 }
 
-/** What has happened, with an open invoice's due date and guarantee date in their order. */
+/** What has happened, with reminders as one step, and an open invoice's due and guarantee dates. */
 export function buildTimelineSteps(invoice: Invoice, today: string): TimelineStep[] {
-  const events = invoice.timeline.filter(isListedEvent);
-  const steps = events.map(buildEventStep);
+  const reminders = invoice.timeline.filter(({ kind }) => kind === 'reminded');
+  const events = invoice.timeline
+    .filter(isListedEvent)
+    .filter((event) => event.kind !== 'reminded' || event === reminders.at(-1));
+  const steps = events.map((event) => buildEventStep(event, reminders.length));
   if (!isInvoiceOpen(invoice)) return steps;
 
   const firstLateIndex = events.findIndex(

@@ -107,7 +107,6 @@ describe('an invoice', () => {
   });
 
   test('turns paid while it is open when a notification arrives in the inbox', async () => {
-    api.onGet(/^\/notifications(\?|$)/).replyOnce(200, buildPage([]));
     await openInvoice();
     await screen.findByText('Northwind Films owes');
 
@@ -116,6 +115,17 @@ describe('an invoice', () => {
     await advanceTime(15_000);
 
     expect(await screen.findByText('Northwind Films paid')).toBeOnTheScreen();
+  });
+
+  test('shows its reminders as one step of the timeline', async () => {
+    await openInvoice({
+      timeline: [
+        buildInvoiceEvent({ id: 'event-1', kind: 'reminded' }),
+        buildInvoiceEvent({ id: 'event-2', kind: 'reminded' }),
+      ],
+    });
+
+    expect(await screen.findByText('Latest of 2 reminders sent')).toBeOnTheScreen();
   });
 
   test('shares its pay link', async () => {

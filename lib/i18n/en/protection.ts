@@ -48,7 +48,7 @@ export const protection = {
       },
       approved: {
         title: '{{option}}',
-        body: 'You get paid, whether or not {{client}} pays.',
+        body: 'You get paid either way.',
       },
       rejected: {
         title: "We couldn't protect this invoice",
