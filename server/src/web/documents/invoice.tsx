@@ -134,7 +134,11 @@ function InvoiceDocument(props: InvoiceDocumentProps): ReactElement {
           <Party
             label="Bill to"
             name={invoice.clientName}
-            lines={[invoice.clientAddress, COUNTRIES[invoice.clientCountry], invoice.clientEmail]}
+            lines={[
+              invoice.clientAddress,
+              invoice.clientCountry === 'US' ? null : COUNTRIES[invoice.clientCountry],
+              invoice.clientEmail,
+            ]}
           />
         </div>
         <dl className="overview">

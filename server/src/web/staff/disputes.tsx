@@ -29,9 +29,15 @@ interface DisputeCardProps {
   now: Date;
 }
 
+/** Rounds down, as the owner's app does. */
+function formatTimeLeft(hourCount: number): string {
+  if (hourCount >= 48) return `${Math.floor(hourCount / 24)} days left`;
+  return hourCount >= 2 ? `${hourCount} hours left` : 'Under 2 hours left';
+}
+
 function DisputeCard({ dispute, owner, now }: DisputeCardProps): ReactElement {
   const basePath = `/staff/disputes/${dispute.id}`;
-  const deadline = moment(dispute.respondBy);
+  const hourCount = moment(dispute.respondBy).diff(now, 'hours');
   const formatInstant = (instant: Date): string => formatLongInstant(instant, owner.timeZone);
   const disputeFacts = [
     { label: 'Reason', value: dispute.reasonTitle },
@@ -51,8 +57,8 @@ function DisputeCard({ dispute, owner, now }: DisputeCardProps): ReactElement {
       subtitle={<a href={`/staff/owners/${owner.id}`}>{owner.email}</a>}
       amount={formatAmount(dispute.amountCents)}
       badge={
-        <Badge tone={deadline.diff(now, 'hours') < URGENT_HOURS ? 'error' : 'warning'}>
-          Due {deadline.from(now)}
+        <Badge tone={hourCount < URGENT_HOURS ? 'error' : 'warning'}>
+          {formatTimeLeft(hourCount)}
         </Badge>
       }
       facts={

@@ -72,7 +72,7 @@ export async function sendStaffPage(response: Response, page: StaffPage): Promis
     <Page
       title={`${page.title} · Paidwick staff`}
       isDemo={config.isDemo}
-      styleSheets={['staff.css']}
+      styleSheets={['staff.css', 'data-table.css']}
     >
       <CsrfTokenContext value={csrfToken}>
         <div className="console">

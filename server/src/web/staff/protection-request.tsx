@@ -28,7 +28,11 @@ export interface ProtectionRequest extends QueueItem {
 export function ClientActivity({ invoice, owner }: QueueItem): ReactElement {
   if (invoice.isPaymentProcessing) return <Badge tone="primary">Payment processing</Badge>;
   if (!invoice.viewedAt) return <Badge tone="warning">Not viewed</Badge>;
-  return <Badge tone="success">Viewed {formatOwnerDate(invoice.viewedAt, owner)}</Badge>;
+  return (
+    <>
+      <Badge tone="success">Viewed</Badge> {formatOwnerDate(invoice.viewedAt, owner)}
+    </>
+  );
 }
 
 function buildInvoiceFacts({ protection, invoice, owner }: QueueItem): Fact[] {
