@@ -14,6 +14,10 @@ const RECORD_PATHS = {
   devices: '/settings/devices',
 } as const satisfies Record<RecordLink['type'], string>;
 
+export function isRecordType(value: unknown): value is RecordLink['type'] {
+  return Object.keys(RECORD_PATHS).some((type) => type === value);
+}
+
 /** Opens the record that a notification or a transaction links to. */
 export function openRecord({ type, id }: RecordLink): void {
   router.push((id ? `${RECORD_PATHS[type]}/${id}` : RECORD_PATHS[type]) as Href);

@@ -42,8 +42,6 @@ export type ColorName = keyof typeof PALETTE.light;
 const TINT_OPACITY: Record<ColorScheme, number> = { light: 0.1, dark: 0.14 };
 const TINTED_COLOR_NAMES = ['primary', 'success', 'warning', 'error', 'muted'] as const;
 
-export type TintName = `${(typeof TINTED_COLOR_NAMES)[number]}-tint`;
-
 function parseChannels(hexColor: string): number[] {
   return [1, 3, 5].map((index) => parseInt(hexColor.slice(index, index + 2), 16));
 }

@@ -1,4 +1,4 @@
-import type { ReactElement, Ref } from 'react';
+import { useState, type ReactElement, type Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 import { useAnnouncement } from '@/hooks/use-announcement';
 import { useColors } from '@/hooks/use-colors';
@@ -6,7 +6,7 @@ import { useInputColors } from '@/hooks/use-input-colors';
 import { mergeClasses } from '@/lib/class-names';
 import { Text } from './text';
 
-export interface AmountInputProps extends TextInputProps {
+export interface AmountInputProps extends Omit<TextInputProps, 'onFocus'> {
   label: string;
   value: string;
   prefix?: string;
@@ -20,6 +20,10 @@ const CENTERED_TEXT = { textAlign: 'center', includeFontPadding: false } as cons
 const LONG_TEXT_LENGTH = 8;
 const MAXIMUM_TEXT_LENGTH = 20;
 
+function addSeparators(text: string): string {
+  return /^\d+(\.\d{0,2})?$/.test(text) ? text.replace(/\B(?=(\d{3})+(\.|$))/g, ',') : text;
+}
+
 /** The large, centred amount at the top of a money form. */
 export function AmountInput({
   label,
@@ -28,17 +32,26 @@ export function AmountInput({
   hint,
   error,
   onChangeText,
+  onBlur,
   ...input
 }: AmountInputProps): ReactElement {
   const colors = useColors();
   const inputColors = useInputColors();
   useAnnouncement(error);
+  const [isFocused, setIsFocused] = useState(false);
+  // Separators are never edited: deleting a digit of "1,234" would leave "1,23", which is 1.23.
+  const shownValue = isFocused ? value : addSeparators(value);
   return (
     <View className="items-center gap-1 py-3">
       <TextInput
         aria-label={label}
-        value={value === '' ? '' : prefix + value}
+        value={value === '' ? '' : prefix + shownValue}
         onChangeText={(text) => onChangeText?.(text.replaceAll(prefix, ''))}
+        onFocus={() => setIsFocused(true)}
+        onBlur={(event) => {
+          setIsFocused(false);
+          onBlur?.(event);
+        }}
         placeholder={`${prefix}0.00`}
         placeholderTextColor={colors.outline}
         {...inputColors}
@@ -48,7 +61,7 @@ export function AmountInput({
         style={CENTERED_TEXT}
         className={mergeClasses(
           'h-[72px] w-full p-0 font-inter-extrabold text-foreground outline-none',
-          value.length > LONG_TEXT_LENGTH ? 'text-[34px]' : 'text-[52px]',
+          shownValue.length > LONG_TEXT_LENGTH ? 'text-[34px]' : 'text-[52px]',
         )}
         {...input}
       />

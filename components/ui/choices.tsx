@@ -1,5 +1,5 @@
-import type { ReactElement, ReactNode } from 'react';
-import { Pressable, ScrollView, View } from 'react-native';
+import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { Pressable, ScrollView, useWindowDimensions, View } from 'react-native';
 import { mergeClasses } from '@/lib/class-names';
 import { useDeviceServices } from '@/lib/device/services';
 import { Icon, IconDisc, type IconName } from './icon';
@@ -19,6 +19,9 @@ function useSelection<Value>(onChange: (value: Value) => void): (value: Value) =
   };
 }
 
+// Shows a part of the next chip, as a sign that there are more.
+const CHIP_SCROLL_MARGIN = 48;
+
 /** Pills that filter a list or fill in a preset. They scroll to the screen's edges. */
 export function Chips<Value extends string>({
   options,
@@ -26,8 +29,21 @@ export function Chips<Value extends string>({
   onChange,
 }: ChoiceProps<Value>): ReactElement {
   const selectValue = useSelection(onChange);
+  const { width } = useWindowDimensions();
+  const scrollViewRef = useRef<ScrollView>(null);
+  const [rightEdges, setRightEdges] = useState<Record<string, number>>({});
+  const selectedRightEdge = value === null ? undefined : rightEdges[value];
+
+  useEffect(() => {
+    if (selectedRightEdge === undefined) return;
+    scrollViewRef.current?.scrollTo({
+      x: Math.max(selectedRightEdge + CHIP_SCROLL_MARGIN - width, 0),
+    });
+  }, [selectedRightEdge, width]);
+
   return (
     <ScrollView
+      ref={scrollViewRef}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
@@ -42,6 +58,9 @@ export function Chips<Value extends string>({
             role="radio"
             aria-checked={isSelected}
             onPress={() => selectValue(option.value)}
+            onLayout={({ nativeEvent: { layout } }) =>
+              setRightEdges((edges) => ({ ...edges, [option.value]: layout.x + layout.width }))
+            }
             className="py-1 active:opacity-70"
           >
             <View

@@ -34,21 +34,21 @@ export function ListRow({
   const content = (
     <>
       {leading}
-      <View className="flex-1">
-        <Text variant="row" color={titleColor} numberOfLines={2}>
-          {title}
-        </Text>
-        {subtitle ? (
-          <Text variant="caption" color="muted" numberOfLines={subtitleLineCount}>
-            {subtitle}
+      {/* With a long amount or large text, `trailing` moves under the title. */}
+      <View className="flex-1 flex-row flex-wrap items-center justify-end gap-x-3">
+        <View className="min-w-20 flex-1">
+          <Text variant="row" color={titleColor} numberOfLines={2}>
+            {title}
           </Text>
-        ) : null}
+          {subtitle ? (
+            <Text variant="caption" color="muted" numberOfLines={subtitleLineCount}>
+              {subtitle}
+            </Text>
+          ) : null}
+        </View>
+        {trailing ? <View className="items-end gap-0.5">{trailing}</View> : null}
       </View>
-      {trailing ? (
-        <View className="items-end gap-0.5">{trailing}</View>
-      ) : (
-        onPress && trailing === undefined && <Icon name="chevron-right" color="muted" />
-      )}
+      {onPress && trailing === undefined && <Icon name="chevron-right" color="muted" />}
     </>
   );
   const classes = mergeClasses(ROW_CLASSES, isDisabled && 'opacity-50');

@@ -9,6 +9,7 @@ import { Icon } from './icon';
 import { Text } from './text';
 
 const DURATIONS_MS = { success: 3_000, error: 6_000 };
+const HEADER_CLEARANCE = 64;
 
 function ToastCard({
   message,
@@ -23,7 +24,13 @@ function ToastCard({
     <Animated.View
       style={[
         slideStyle,
-        { position: 'absolute', top: top + 6, left: 20, right: 20, pointerEvents: 'none' },
+        {
+          position: 'absolute',
+          top: top + HEADER_CLEARANCE,
+          left: 20,
+          right: 20,
+          pointerEvents: 'none',
+        },
       ]}
     >
       <View

@@ -21,7 +21,7 @@ export function buildServerUrl(path: string): string {
   return `${httpClient.defaults.baseURL}${path}`;
 }
 
-export function getAuthorizationHeader(): string | undefined {
+function getAuthorizationHeader(): string | undefined {
   const { tokens } = useSessionStore.getState();
   return tokens ? `Bearer ${tokens.accessToken}` : undefined;
 }

@@ -14,7 +14,7 @@ export function isRefusal(error: unknown): boolean {
   return status !== undefined && status < 500 && status !== 408;
 }
 
-export function isTimeout(error: unknown): boolean {
+function isTimeout(error: unknown): boolean {
   return isAxiosError(error) && (error.code === 'ECONNABORTED' || error.code === 'ETIMEDOUT');
 }
 

@@ -35,12 +35,9 @@ const FIRST_RETRY_MS = 2_000;
 const MAXIMUM_RETRY_MS = 15_000;
 
 /** Money requests that have no definite answer yet. They survive a restart. */
-export const useMoneyRequestStore = createOwnerStore(
-  { name: 'money-requests', version: 1 },
-  () => ({
-    requests: [] as MoneyRequest[],
-  }),
-);
+const useMoneyRequestStore = createOwnerStore({ name: 'money-requests', version: 1 }, () => ({
+  requests: [] as MoneyRequest[],
+}));
 
 const runningRequests = new Map<string, Promise<unknown>>();
 
