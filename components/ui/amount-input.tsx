@@ -61,7 +61,7 @@ export function AmountInput({
         style={CENTERED_TEXT}
         className={mergeClasses(
           'h-[72px] w-full p-0 font-inter-extrabold text-foreground outline-none',
-          shownValue.length > LONG_TEXT_LENGTH ? 'text-[34px]' : 'text-[52px]',
+          addSeparators(value).length > LONG_TEXT_LENGTH ? 'text-[34px]' : 'text-[48px]',
         )}
         {...input}
       />
