@@ -44,3 +44,15 @@ test("escapes users' text in the HTML part", async ({ server }) => {
 
   expect(html).toContain('R&amp;D &quot;phase 2&quot; &lt;draft&gt;');
 });
+
+test("keeps a line break in users' text from starting a header", async ({ server }) => {
+  const mailbox = await startMailbox();
+  server.dependencies.mailer = createSmtpMailer(mailbox.smtpUrl, 'hello@paidwick.example');
+  const onBehalfOf = { name: 'Vega "Studio"\r\nSubject: Other', email: 'nora@example.com' };
+
+  await enqueueMail(server.dependencies, { ...mail, onBehalfOf, subject: 'Łódź\r\n\r\nBody' });
+  await server.runUntilIdle();
+  await mailbox.close();
+
+  expect(mailbox.listMail()).toMatchObject([{ subject: expect.stringMatching(/^Łódź\s+Body$/) }]);
+});

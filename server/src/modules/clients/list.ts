@@ -3,7 +3,13 @@ import type { Database } from '@/db/database';
 import { containsText } from '@/db/text-search';
 import type { Page } from '@/http/pagination';
 import { requireFound } from '@/http/problem';
-import { invoices, OPEN_INVOICE_STATUSES, openInvoiceTotals } from '@/modules/invoices/tables';
+import {
+  invoices,
+  OPEN_INVOICE_STATUSES,
+  openInvoiceCounts,
+  sumUsdCents,
+  unpaidCents,
+} from '@/modules/invoices/tables';
 import type { Client, ClientQuery } from './schemas';
 import { clients } from './tables';
 
@@ -17,9 +23,9 @@ async function selectClients(
 ): Promise<Client[]> {
   const openTotals = db
     .select({
-      count: openInvoiceTotals.count.as('open_count'),
-      overdueCount: openInvoiceTotals.overdueCount.as('overdue_count'),
-      amountDueUsdCents: openInvoiceTotals.amountDueUsdCents.as('amount_due_usd_cents'),
+      count: openInvoiceCounts.count.as('open_count'),
+      overdueCount: openInvoiceCounts.overdueCount.as('overdue_count'),
+      amountDueUsdCents: sumUsdCents(unpaidCents).as('amount_due_usd_cents'),
     })
     .from(invoices)
     .where(and(eq(invoices.clientId, clients.id), inArray(invoices.status, OPEN_INVOICE_STATUSES)))

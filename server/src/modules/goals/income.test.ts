@@ -156,3 +156,14 @@ test('takes back no more than a goal still holds', async ({ server }) => {
 
   expect(await getBalances(owner)).toEqual({ availableCents: 0, goalCents: [0] });
 });
+
+test("names the payer in the goal's history", async ({ server }) => {
+  const { api, userId, accountId } = await server.createOwnerWithAccount();
+  const goal = await createSavingsGoal(server, { userId });
+
+  await postDeposit(server, { accountId, amountCents: 50_000, senderName: 'Kite Bakery' });
+
+  expect((await api.get(`/goals/${goal.id}/movements`)).body.items).toMatchObject([
+    { detail: '25% of deposit from Kite Bakery' },
+  ]);
+});

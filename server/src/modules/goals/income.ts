@@ -36,6 +36,7 @@ export async function creditIncome(
       entryKey: `sweep:${goal.id}:${entry.entryKey}`,
       amountCents: calculateSweepCents(incomeCents, goal.rulePercent ?? 0),
       detail: `${goal.rulePercent}% of ${activity.type === 'deposit' ? 'deposit' : 'payment'}`,
+      payerName: activity.description,
       incomeEntryKey: entry.entryKey,
     });
   }

@@ -8,18 +8,22 @@ import { goalMovements, type GoalRow } from './tables';
 
 type MovementGoal = Pick<GoalRow, 'id' | 'name' | 'targetCents'>;
 
-type Movement = { entryKey: string } & Pick<
-  typeof goalMovements.$inferInsert,
-  'amountCents' | 'reason' | 'detail' | 'incomeEntryKey'
->;
+type Movement = {
+  entryKey: string;
+  /** Named in the goal's history. The account's activity shows the payer on the row below. */
+  payerName?: string;
+} & Pick<typeof goalMovements.$inferInsert, 'amountCents' | 'reason' | 'detail' | 'incomeEntryKey'>;
 
 async function recordMovement(
   { db, userId, now }: OwnerTransaction,
   goal: MovementGoal,
   movement: Movement,
 ): Promise<void> {
-  const { entryKey, ...values } = movement;
-  await db.insert(goalMovements).values({ ...values, userId, goalId: goal.id, createdAt: now });
+  const { entryKey, payerName, ...values } = movement;
+  const detail = payerName ? `${values.detail} from ${payerName}` : values.detail;
+  await db
+    .insert(goalMovements)
+    .values({ ...values, detail, userId, goalId: goal.id, createdAt: now });
 }
 
 async function notifyIfTargetReached(

@@ -1,5 +1,6 @@
 import { expect } from 'vitest';
 import { createDraftInvoice, createSentInvoice } from '@dev/scenarios/invoices';
+import { protectInvoice } from '@dev/scenarios/protections';
 import { recordCheck } from '@test/invoices';
 import { test } from '@test/test-server';
 
@@ -65,6 +66,24 @@ test('counts each status and sums what is unpaid', async ({ server }) => {
   expect(response.body).toMatchObject({
     counts: { draft: 1, sent: 1, overdue: 1, paid: 1, void: 0 },
     amountDueUsdCents: 15_800,
+  });
+});
+
+test('counts a funded invoice in its tab but no longer waits for its money', async ({ server }) => {
+  const { api, userId } = await server.createOwnerWithAccount();
+  await createSentInvoice(server, { userId, totalCents: 5_000 });
+  const { id: invoiceId } = await createSentInvoice(server, { userId, totalCents: 400_000 });
+
+  await protectInvoice(server, { userId, invoiceId, option: 'immediate' });
+
+  expect((await api.get('/invoices/summary')).body).toMatchObject({
+    counts: { sent: 2 },
+    amountDueUsdCents: 5_000,
+  });
+  expect((await api.get('/home')).body.invoicesDue).toEqual({
+    count: 1,
+    overdueCount: 0,
+    amountDueUsdCents: 5_000,
   });
 });
 

@@ -1,24 +1,50 @@
-import { and, count, eq, gte, inArray, sql } from 'drizzle-orm';
+import { and, count, eq, gt, gte, inArray, ne, sql, type SQL } from 'drizzle-orm';
 import moment from 'moment-timezone';
 import { getOnlyRow, type Database } from '@/db/database';
 import type { Dependencies } from '@/dependencies';
+import { protections } from '@/modules/protections/tables';
 import { getUserRow } from '@/modules/users/users';
 import type { InvoiceSummary, OpenInvoices } from './schemas';
-import { invoices, OPEN_INVOICE_STATUSES, openInvoiceTotals, type InvoiceStatus } from './tables';
+import {
+  invoices,
+  OPEN_INVOICE_STATUSES,
+  openInvoiceCounts,
+  sumUsdCents,
+  unpaidCents,
+  type InvoiceStatus,
+} from './tables';
 
 const MAXIMUM_TAB_COUNT = 100;
 const CHART_MONTH_COUNT = 6;
 
-/** Counts the sent and overdue invoices, and sums what is unpaid at the reference rate. */
+function matchOpenInvoices(userId: string): SQL | undefined {
+  return and(eq(invoices.userId, userId), inArray(invoices.status, OPEN_INVOICE_STATUSES));
+}
+
+/** Counts and sums what the owner still waits for, which leaves out what funding has paid them. */
 export async function summarizeOpenInvoices(
   db: Database,
   { userId }: { userId: string },
 ): Promise<OpenInvoices> {
+  const awaitedCents = sql`${unpaidCents} - coalesce(${protections.outstandingInvoiceCents}, 0)`;
   return getOnlyRow(
     await db
-      .select(openInvoiceTotals)
+      .select({ ...openInvoiceCounts, amountDueUsdCents: sumUsdCents(awaitedCents) })
       .from(invoices)
-      .where(and(eq(invoices.userId, userId), inArray(invoices.status, OPEN_INVOICE_STATUSES))),
+      .leftJoin(
+        protections,
+        and(eq(protections.invoiceId, invoices.id), ne(protections.state, 'rejected')),
+      )
+      .where(and(matchOpenInvoices(userId), gt(awaitedCents, 0))),
+  );
+}
+
+async function countOpenInvoices(
+  db: Database,
+  userId: string,
+): Promise<{ count: number; overdueCount: number }> {
+  return getOnlyRow(
+    await db.select(openInvoiceCounts).from(invoices).where(matchOpenInvoices(userId)),
   );
 }
 
@@ -69,8 +95,9 @@ export async function getInvoiceSummary(
   { userId }: { userId: string },
 ): Promise<InvoiceSummary> {
   const { db } = dependencies;
-  const [open, draftCount, paidCount, voidCount, paidByMonth] = await Promise.all([
+  const [awaited, open, draftCount, paidCount, voidCount, paidByMonth] = await Promise.all([
     summarizeOpenInvoices(db, { userId }),
+    countOpenInvoices(db, userId),
     countInvoices(db, userId, 'draft'),
     countInvoices(db, userId, 'paid'),
     countInvoices(db, userId, 'void'),
@@ -84,7 +111,7 @@ export async function getInvoiceSummary(
       overdue: open.overdueCount,
       void: voidCount,
     },
-    amountDueUsdCents: open.amountDueUsdCents,
+    amountDueUsdCents: awaited.amountDueUsdCents,
     paidByMonth,
   };
 }

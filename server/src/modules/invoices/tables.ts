@@ -1,4 +1,4 @@
-import { count, isNotNull, sql } from 'drizzle-orm';
+import { count, isNotNull, sql, type SQL } from 'drizzle-orm';
 import {
   boolean,
   check,
@@ -138,15 +138,19 @@ export const invoices = pgTable(
 
 export type InvoiceRow = typeof invoices.$inferSelect;
 
-/** Aggregates for a query of open invoices, whose `totalCents` is never zero. */
-export const openInvoiceTotals = {
+/** Aggregates for a query of open invoices. */
+export const openInvoiceCounts = {
   count: count(),
   overdueCount: sql`count(*) filter (where ${invoices.status} = 'overdue')`.mapWith(Number),
-  amountDueUsdCents: sql`coalesce(sum(round(${invoices.totalUsdCents}::numeric
-    * (${invoices.totalCents} - ${invoices.paidCents}) / ${invoices.totalCents})), 0)`.mapWith(
-    Number,
-  ),
 };
+
+export const unpaidCents = sql`${invoices.totalCents} - ${invoices.paidCents}`;
+
+/** Sums a part of each open invoice, whose `totalCents` is never zero, at the reference rate. */
+export function sumUsdCents(partCents: SQL): SQL<number> {
+  const partUsdCents = sql`round(${invoices.totalUsdCents}::numeric * (${partCents}) / ${invoices.totalCents})`;
+  return sql`coalesce(sum(${partUsdCents}), 0)`.mapWith(Number);
+}
 
 /** The timeline of an invoice. */
 export const invoiceEvents = pgTable(
