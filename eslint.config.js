@@ -12,6 +12,8 @@ module.exports = defineConfig(
       '@typescript-eslint/no-non-null-assertion': 'error',
       // moment, axios and i18next are used through their default export.
       'import/no-named-as-default-member': 'off',
+      // TypeScript checks namespace members, computed ones included.
+      'import/namespace': 'off',
       'import/no-cycle': ['error', { ignoreExternal: true }],
       'import/no-restricted-paths': [
         'error',
