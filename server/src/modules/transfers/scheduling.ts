@@ -42,10 +42,12 @@ async function startScheduledTransfer(transaction: OwnerTransaction, id: string)
     ? { status: 'failed' as const, failureReason: refusal.body.userMessage }
     : { status: 'processing' as const, ...estimateAchArrival(now) };
   const transfer = { ...scheduledTransfer, ...changes };
-  await updateTransfer(db, id, changes);
-  await recordTransferActivity(transaction, transfer);
+  await Promise.all([
+    updateTransfer(db, id, changes),
+    recordTransferActivity(transaction, transfer),
+    !refusal && queueAchTransfer(transaction, transfer),
+  ]);
   if (refusal) await notifyTransferFailed(transaction, transfer);
-  else await queueAchTransfer(transaction, transfer);
 }
 
 export const scheduledTransferWork: DueWork = {

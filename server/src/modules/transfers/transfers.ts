@@ -10,14 +10,21 @@ function serializeTransfer(row: TransferRow): Transfer {
   return transfer;
 }
 
+const selectTransfer = defineStatement((db) =>
+  db
+    .select()
+    .from(transfers)
+    .where(
+      and(eq(transfers.id, sql.placeholder('id')), eq(transfers.userId, sql.placeholder('userId'))),
+    )
+    .prepare('select_transfer'),
+);
+
 export async function getTransfer(
   db: Database,
   params: { userId: string; id: string },
 ): Promise<Transfer> {
-  const [row] = await db
-    .select()
-    .from(transfers)
-    .where(and(eq(transfers.id, params.id), eq(transfers.userId, params.userId)));
+  const [row] = await selectTransfer(db).execute(params);
   return serializeTransfer(requireFound(row, 'transfer', params.id));
 }
 
