@@ -1,4 +1,5 @@
 import { addFirstClient, fillLine } from './support/invoice-editor';
+import { fillAddress, fillPersonalDetails } from './support/onboarding';
 import { enterCard } from './support/pay-page';
 import { createEmailAddress, listMail } from './support/server';
 import { signInWithCode } from './support/sign-in';
@@ -14,15 +15,9 @@ test('a new freelancer sends an invoice, is paid, and has a quarter set aside', 
   await test.step('signs in with an e-mailed code', () => signInWithCode(page, ownerEmail));
 
   await test.step('passes the identity check', async () => {
-    await page.getByLabel('Legal name').fill('Nora Vega');
-    await pressButton(page, /Date of birth/);
-    await pressButton(page, 'Done');
-    await page.getByLabel('SSN or ITIN').fill('123-45-6789');
+    await fillPersonalDetails(page);
     await pressButton(page, 'Continue');
-    await page.getByLabel('Street address').fill('418 Alder Street');
-    await page.getByLabel('City').fill('Portland');
-    await page.getByRole('combobox', { name: 'State' }).selectOption('OR');
-    await page.getByLabel('ZIP code').fill('97205');
+    await fillAddress(page);
     await pressButton(page, 'Continue');
     await page.getByLabel('Business name').fill('Vega Studio');
     await pressButton(page, 'Verify my identity');

@@ -1,11 +1,13 @@
 import { API_URL } from './support/environment';
-import { createPayingClient, enterCard, enterIban, sendPayableInvoice } from './support/pay-page';
+import { createClient, sendInvoice } from './support/invoices';
+import { enterCard, enterIban } from './support/pay-page';
+import { createPlan, readCancelLink } from './support/plans';
 import { createOwner } from './support/server';
 import { expect, expectNoAxeViolations, expectText, pressButton, test } from './support/test';
 
 test('a client pays after a decline, and no card number reaches our server', async ({ page }) => {
   const owner = await createOwner();
-  const { paymentLink } = await sendPayableInvoice(owner, await createPayingClient(owner));
+  const { paymentLink } = await sendInvoice(owner, await createClient(owner));
   const postedBodies: string[] = [];
   page.on('request', (request) => {
     if (request.url() === paymentLink) postedBodies.push(request.postData() ?? '');
@@ -27,8 +29,8 @@ test('a client pays after a decline, and no card number reaches our server', asy
 
 test('a euro invoice paid by IBAN shows as processing, on a dark desktop', async ({ page }) => {
   const owner = await createOwner();
-  const client = await createPayingClient(owner, 'Maison Lune', 'FR');
-  const { paymentLink } = await sendPayableInvoice(owner, client, 'EUR');
+  const client = await createClient(owner, 'Maison Lune', { country: 'FR' });
+  const { paymentLink } = await sendInvoice(owner, client, { currency: 'EUR' });
   await page.setViewportSize({ width: 1280, height: 900 });
   await page.emulateMedia({ colorScheme: 'dark' });
   await page.goto(paymentLink);
@@ -43,7 +45,7 @@ test('a euro invoice paid by IBAN shows as processing, on a dark desktop', async
 
 test('a page that is out of date charges nothing and shows the new amount', async ({ page }) => {
   const owner = await createOwner();
-  const invoice = await sendPayableInvoice(owner, await createPayingClient(owner));
+  const invoice = await sendInvoice(owner, await createClient(owner));
   await page.goto(invoice.paymentLink);
   await enterCard(page);
   await owner.api.post(`/invoices/${invoice.id}/payments`, { amountCents: 7_550, method: 'check' });
@@ -56,8 +58,8 @@ test('a page that is out of date charges nothing and shows the new amount', asyn
 
 test('the plan, void and unknown-link pages have no axe violations', async ({ page }) => {
   const owner = await createOwner();
-  const client = await createPayingClient(owner);
-  const invoice = await sendPayableInvoice(owner, client);
+  const client = await createClient(owner);
+  const invoice = await sendInvoice(owner, client);
   await owner.api.post(`/invoices/${invoice.id}/void`, {});
   const request = await owner.api.post('/payment-requests', {
     clientId: client.id,
@@ -69,4 +71,16 @@ test('the plan, void and unknown-link pages have no axe violations', async ({ pa
     await page.goto(url);
     await expectNoAxeViolations(page);
   }
+});
+
+test('a client cancels a plan from the link in their receipt', async ({ page }) => {
+  const owner = await createOwner();
+  const plan = await createPlan(owner, { name: 'Alder House' });
+  await page.goto(await readCancelLink(plan));
+  await expectNoAxeViolations(page);
+
+  await pressButton(page, 'Cancel future payments');
+
+  await expectText(page, 'Recurring payment canceled');
+  expect((await owner.api.get(`/plans/${plan.id}`)).active).toBe(false);
 });

@@ -1,7 +1,10 @@
+import { createConflictingReport, createDispute } from './support/disputes';
 import { API_URL } from './support/environment';
+import { submitFiling } from './support/formations';
 import {
   createApprovedProtection,
   createProtectionRequest,
+  requestConsoleCode,
   signInToConsole,
 } from './support/protection';
 import { createOwner } from './support/server';
@@ -47,16 +50,28 @@ test('a reviewer finds an owner and freezes their account', async ({ page }) => 
   await expect(page.getByRole('status')).toContainText('The account is now frozen.');
 });
 
+test('the code step has no axe violations', async ({ page }) => {
+  await requestConsoleCode(page);
+
+  await expectNoAxeViolations(page);
+});
+
 test('no page has axe violations, light on a desktop or dark on a phone', async ({ page }) => {
   const owner = await createOwner();
   const { id: userId } = await owner.api.get('/me');
   await createProtectionRequest(owner, 'Alder House', 'guarantee30');
   await createApprovedProtection(owner, 'Kite Bakery');
+  await createDispute(owner);
+  await createConflictingReport(owner);
+  await submitFiling(owner, 'Larch Trust Studio LLC');
   await signInToConsole(page);
   const paths = [
     'sign-in',
     'protections',
     'funded-invoices',
+    'disputes',
+    'filings',
+    'reconciliation',
     'owners',
     `owners/${userId}`,
     'audit-log',

@@ -1,11 +1,10 @@
-import { capture, PAGE_SIZES } from '../support/capture';
-import { API_URL } from '../support/environment';
-import { createPayingClient, enterCard, enterIban, sendPayableInvoice } from '../support/pay-page';
+import { capture } from '../support/capture';
+import { createClient, LONG_CLIENT_NAME, sendInvoice } from '../support/invoices';
 import { createOwner, postToDevConsole } from '../support/server';
 import { expectText, openApp, pressButton, test } from '../support/test';
 
 async function createChargedClient(owner, name: string, charge, testMethod = {}) {
-  const client = await createPayingClient(owner, name);
+  const client = await createClient(owner, name);
   await postToDevConsole('/saved-cards', { clientId: client.id, ...testMethod });
   return owner.api.post('/charges', { clientId: client.id, ...charge });
 }
@@ -42,8 +41,8 @@ test('payments tab, detail and refund', async ({ page }) => {
     { amountCents: 240_000, description: 'January retainer' },
     { fieldSet: 'us_bank' },
   );
-  const client = await createPayingClient(owner, 'Maison Lune', 'FR');
-  const invoice = await sendPayableInvoice(owner, client, 'EUR');
+  const client = await createClient(owner, 'Maison Lune', { country: 'FR' });
+  const invoice = await sendInvoice(owner, client, { currency: 'EUR' });
   await postToDevConsole('/invoice-payments', { invoiceId: invoice.id });
   await openApp(page, owner, '/payments');
   await expectText(page, 'VEGA STUDIO');
@@ -87,7 +86,7 @@ test('payments tab, detail and refund', async ({ page }) => {
 
 test('charge by saved card, plan and link', async ({ page }) => {
   const owner = await createOwner();
-  const client = await createPayingClient(owner);
+  const client = await createClient(owner);
   await postToDevConsole('/saved-cards', { clientId: client.id });
   await openApp(page, owner, '/payments');
   await pressButton(page, 'New charge');
@@ -135,7 +134,7 @@ test('charge by saved card, plan and link', async ({ page }) => {
 
 test('charge by reader', async ({ page }) => {
   const owner = await createOwner();
-  const client = await createPayingClient(owner);
+  const client = await createClient(owner);
   await openApp(page, owner, `/charges/new?clientId=${client.id}`);
   await expectText(page, 'Kite Bakery');
   await reviewCharge(page, '64.50');
@@ -155,35 +154,38 @@ test('charge by reader', async ({ page }) => {
   await expectText(page, 'Kite Bakery paid');
 });
 
-test('pay page', async ({ page }) => {
+test('a large charge whose answer is lost', async ({ page }) => {
   const owner = await createOwner();
-  const client = await createPayingClient(owner, 'Maison Lune', 'FR');
-  const invoice = await sendPayableInvoice(owner, client);
-  await page.goto(invoice.paymentLink);
-  await capture(page, 'pay/01-invoice', PAGE_SIZES);
+  const client = await createClient(owner, LONG_CLIENT_NAME);
+  await postToDevConsole('/saved-cards', { clientId: client.id });
+  await openApp(page, owner, `/charges/new?clientId=${client.id}`);
+  await expectText(page, 'Wellington');
+  await reviewCharge(page, '1,234,567.89');
 
-  await enterCard(page, '4000000000000002');
-  await pressButton(page, 'Pay $375.50');
-  await expectText(page, 'The card was declined.');
-  await capture(page, 'pay/02-declined', PAGE_SIZES);
+  await page.route('**/charges', (route) => route.abort('timedout'));
+  await pressButton(page, 'Charge $1,234,567.89');
+  await expectText(page, /^Checking/);
+  await capture(page, 'charges/23-review-checking');
 
-  await enterCard(page);
-  await pressButton(page, 'Pay $375.50');
-  await expectText(page, 'Invoice paid');
-  await capture(page, 'pay/03-paid', PAGE_SIZES);
+  await postToDevConsole('/faults', {
+    call: 'cardProcessor.createCharge',
+    mode: 'timeout_after_accept',
+  });
+  // The outcome stays unknown to the app while it cannot read the charge.
+  await page.route('**/charges/*', (route) => route.abort('timedout'));
+  await page.unroute('**/charges');
+  await expectText(page, "It won't be charged twice.");
+  await capture(page, 'charges/24-result-checking');
 
-  await page.goto((await sendPayableInvoice(owner, client, 'EUR')).paymentLink);
-  await enterIban(page);
-  await pressButton(page, 'Pay €375.50');
-  await expectText(page, 'Payment processing');
-  await capture(page, 'pay/04-processing', PAGE_SIZES);
+  await page.unrouteAll();
+  await expectText(page, `${LONG_CLIENT_NAME} paid`);
+  await capture(page, 'charges/25-long-receipt');
 
-  const mistake = await sendPayableInvoice(owner, client);
-  const { replacedById } = await owner.api.post(`/invoices/${mistake.id}/void`, { reissue: true });
-  await owner.api.post(`/invoices/${replacedById}/send`);
-  await page.goto(mistake.paymentLink);
-  await capture(page, 'pay/05-replaced', PAGE_SIZES);
+  await pressButton(page, 'View payment');
+  await expectText(page, 'Paid with');
+  await capture(page, 'charges/26-long-detail');
 
-  await page.goto(`${API_URL}/pay/unknown`);
-  await capture(page, 'pay/06-unknown', PAGE_SIZES);
+  await openApp(page, owner, '/payments');
+  await expectText(page, 'VEGA STUDIO');
+  await capture(page, 'charges/27-long-tab');
 });

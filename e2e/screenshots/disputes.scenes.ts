@@ -1,8 +1,7 @@
 import type { Page, Route } from '@playwright/test';
-import { capture, PAGE_SIZES } from '../support/capture';
-import { chooseEvidence, createDispute, createPlan } from '../support/disputes';
-import { API_URL } from '../support/environment';
-import { createOwner, listMail, postToDevConsole } from '../support/server';
+import { capture } from '../support/capture';
+import { chooseEvidence, createDispute } from '../support/disputes';
+import { createOwner, postToDevConsole } from '../support/server';
 import { expectText, openApp, pressButton, test } from '../support/test';
 
 async function scrollToHeading(page: Page, name: string): Promise<void> {
@@ -78,54 +77,21 @@ test('a dispute past its deadline, and one offline', async ({ page }) => {
   await capture(page, 'disputes/11-offline');
 });
 
-test('plans', async ({ page }) => {
+test('accepting a dispute reopens its invoice', async ({ page }) => {
   const owner = await createOwner();
-  await openApp(page, owner, '/plans');
-  await expectText(page, 'Bill a retainer automatically');
-  await capture(page, 'plans/01-empty');
+  const dispute = await createDispute(owner);
+  await openApp(page, owner, `/disputes/${dispute.id}`);
+  await pressButton(page, 'Accept the dispute');
+  await pressButton(page, 'Accept and close');
+  await expectText(page, 'Accepted');
+  await page.getByText('Kite Bakery disputed').scrollIntoViewIfNeeded();
+  await capture(page, 'disputes/12-accepted');
 
-  await createPlan(owner, {
-    name: 'Northwind Films and International Documentary Productions Ltd',
-    amountCents: 123_456_789,
-  });
-  await createPlan(owner, {
-    name: 'Maison Lune',
-    amountCents: 45_000,
-    description: 'Site care',
-    outcome: 'declined',
-  });
-  await createPlan(owner, { name: 'Kite Bakery', amountCents: 18_000, interval: 'weekly' });
-  await createPlan(owner, { name: 'Alder House', description: 'Design retainer' });
-  await openApp(page, owner, '/plans');
-  await expectText(page, 'Alder House');
-  await capture(page, 'plans/02-list');
+  await pressButton(page, /Original payment/);
+  await expectText(page, 'Paid with');
+  await capture(page, 'disputes/13-payment');
 
-  await pressButton(page, /Maison Lune/);
-  await expectText(page, 'The last payment was declined');
-  await capture(page, 'plans/03-retrying');
-
-  await pressButton(page, 'Back');
-  await pressButton(page, /Alder House/);
-  await expectText(page, 'Design retainer');
-  await capture(page, 'plans/04-active');
-
-  await pressButton(page, 'Deactivate plan');
-  await pressButton(page, 'Deactivate');
-  await pressButton(page, 'Reactivate plan');
-  await capture(page, 'plans/05-reactivate');
-});
-
-test('the cancel page and the legal pages', async ({ page }) => {
-  const plan = await createPlan(await createOwner(), {
-    name: 'Alder House',
-    description: 'Design retainer',
-  });
-  const [receipt] = await listMail(plan.clientEmail);
-  await page.goto(/http\S+\/pay\/plans\/\S+/.exec(receipt.text)[0]);
-  await capture(page, 'plans/06-cancel-page', PAGE_SIZES);
-
-  for (const name of ['terms', 'privacy', 'disclosures', 'protection-terms']) {
-    await page.goto(`${API_URL}/legal/${name}`);
-    await capture(page, `legal/${name}`, PAGE_SIZES);
-  }
+  await pressButton(page, /Invoice INV-0001/);
+  await expectText(page, 'Dispute lost');
+  await capture(page, 'disputes/14-reopened-invoice');
 });

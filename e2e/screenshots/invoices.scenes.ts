@@ -1,52 +1,35 @@
-import moment from 'moment';
 import { capture } from '../support/capture';
+import { createClient, createDraft, LONG_CLIENT_NAME, sendInvoice } from '../support/invoices';
 import { createOwner, postToDevConsole } from '../support/server';
 import { expectText, openApp, pressButton, test } from '../support/test';
-
-async function createDraft(owner, client, unitCents: number, dueDayCount: number, input = {}) {
-  const [name, email, country = 'US'] = client;
-  const { items } = await owner.api.get(`/clients?query=${encodeURIComponent(email)}`);
-  const { id } = items[0] ?? (await owner.api.post('/clients', { name, email, country }));
-  return owner.api.post('/invoices', {
-    clientId: id,
-    items: [{ desc: 'Brand identity', qty: 1, unitCents }],
-    currency: 'USD',
-    dueDate: moment().add(dueDayCount, 'days').format('YYYY-MM-DD'),
-    ...input,
-  });
-}
-
-async function sendInvoice(...draft: Parameters<typeof createDraft>) {
-  return draft[0].api.post(`/invoices/${(await createDraft(...draft)).id}/send`);
-}
 
 async function protectInvoice(owner, invoice, option: string) {
   const { id } = await owner.api.post('/protections', { invoiceId: invoice.id, option });
   await postToDevConsole('/protection-approvals', { protectionId: id });
 }
 
-const ALDER = ['Alder House', 'billing@alder.example'];
-const KITE = ['Kite Bakery', 'hello@kitebakery.example'];
-const LUNE = ['Maison Lune', 'compta@maisonlune.example', 'FR'];
-const NORTHWIND = ['Northwind Films', 'billing@northwind.example'];
-const WELLINGTON = [
-  'Wellington & Montgomery International Architecture Partners',
-  'accounts.payable@wellington-montgomery.example',
-];
+function buildInput(unitCents: number, dueDayCount: number) {
+  return { items: [{ desc: 'Brand identity', qty: 1, unitCents }], dueDayCount };
+}
 
 async function createOwnerWithInvoices() {
   const owner = await createOwner();
-  const paid = await sendInvoice(owner, ALDER, 240_000, 14);
+  const addClient = (name: string, email: string, country = 'US') =>
+    createClient(owner, name, { email, country });
+  const alder = await addClient('Alder House', 'billing@alder.example');
+  const kite = await addClient('Kite Bakery', 'hello@kitebakery.example');
+  const lune = await addClient('Maison Lune', 'compta@maisonlune.example', 'FR');
+  const northwind = await addClient('Northwind Films', 'billing@northwind.example');
+  const wellington = await addClient(LONG_CLIENT_NAME, 'accounts@wellington-montgomery.example');
+
+  const paid = await sendInvoice(owner, alder, buildInput(240_000, 14));
   await postToDevConsole('/invoice-payments', { invoiceId: paid.id });
-  const overdue = await sendInvoice(owner, WELLINGTON, 0, -9, {
+  const overdue = await sendInvoice(owner, wellington, {
     items: [
-      {
-        desc: 'Wayfinding system for the north and south terminals',
-        qty: 1.5,
-        unitCents: 8_533_001,
-      },
+      { desc: 'Wayfinding for the north and south terminals', qty: 1.5, unitCents: 85_330_001 },
       { desc: 'Site visits', qty: 2.5, unitCents: 41_111 },
     ],
+    dueDayCount: -9,
     discountCents: 50_000,
     taxRatePercent: 8.875,
     poNumber: 'PO-2027-1182',
@@ -54,21 +37,23 @@ async function createOwnerWithInvoices() {
     recurring: 'monthly',
   });
   await owner.api.post(`/invoices/${overdue.id}/payments`, {
-    amountCents: 13_900_000,
+    amountCents: overdue.totalCents - 123_456_789,
     method: 'wire',
   });
-  await fetch((await sendInvoice(owner, KITE, 37_550, 8)).paymentLink);
-  await sendInvoice(owner, LUNE, 123_457, 14, { currency: 'EUR' });
-  const guaranteed = await sendInvoice(owner, ALDER, 0, 19, {
+  await fetch((await sendInvoice(owner, kite)).paymentLink);
+  await sendInvoice(owner, lune, { ...buildInput(123_457, 14), currency: 'EUR' });
+  const guaranteed = await sendInvoice(owner, alder, {
     items: [
       { desc: 'Brand identity', qty: 1, unitCents: 380_000 },
       { desc: 'Workshops', qty: 8, unitCents: 15_000 },
     ],
+    dueDayCount: 19,
   });
   await fetch(guaranteed.paymentLink);
   await protectInvoice(owner, guaranteed, 'guarantee30');
-  await protectInvoice(owner, await sendInvoice(owner, NORTHWIND, 400_000, 28), 'immediate');
-  await createDraft(owner, KITE, 82_000, 30);
+  const funded = await sendInvoice(owner, northwind, buildInput(400_000, 28));
+  await protectInvoice(owner, funded, 'immediate');
+  await createDraft(owner, kite, buildInput(82_000, 30));
   return owner;
 }
 
@@ -164,4 +149,13 @@ test('clients', async ({ page }) => {
   await pressButton(page, 'Edit');
   await expectText(page, 'Edit client');
   await capture(page, 'invoices/21-client-edit');
+});
+
+test('a bank payment that is processing', async ({ page }) => {
+  const owner = await createOwner();
+  const { id: invoiceId } = await sendInvoice(owner, await createClient(owner));
+  await postToDevConsole('/invoice-payments', { invoiceId, fieldSet: 'us_bank' });
+  await openApp(page, owner, `/invoices/${invoiceId}`);
+  await expectText(page, 'A payment is on its way');
+  await capture(page, 'invoices/22-processing');
 });

@@ -1,6 +1,12 @@
-import { capture } from '../support/capture';
-import { createApprovedProtection, sendProtectableInvoice } from '../support/protection';
-import { createOwner, postToDevConsole } from '../support/server';
+import { capture, PAGE_SIZES } from '../support/capture';
+import {
+  createApprovedProtection,
+  createLongOverdueFunding,
+  createProtectionRequest,
+  sendProtectableInvoice,
+  signInToConsole,
+} from '../support/protection';
+import { createOwner, postToDevConsole, signIn } from '../support/server';
 import { expectText, openApp, pressButton, test } from '../support/test';
 
 test('requesting protection', async ({ page }) => {
@@ -45,11 +51,13 @@ test('recording a payment on a funded invoice', async ({ page }) => {
   await page.getByLabel('Note').fill('Check 2041');
   await capture(page, 'protection/08-record-payment');
 
+  await page.getByLabel('Amount received').click();
   await page.getByLabel('Amount received').fill('4500');
   await pressButton(page, 'Record payment');
   await expectText(page, "That's more than");
   await capture(page, 'protection/09-record-refused');
 
+  await page.getByLabel('Amount received').click();
   await page.getByLabel('Amount received').fill('4,000');
   await pressButton(page, 'Record payment');
   await expectText(page, 'Your balance will go below zero');
@@ -84,4 +92,41 @@ test('credit profile', async ({ page }) => {
   await openApp(page, owner, '/credit-profile');
   await expectText(page, 'Milestone reached');
   await capture(page, 'protection/16-credit-profile');
+});
+
+test('a declined request', async ({ page }) => {
+  const owner = await createOwner();
+  const { invoiceId } = await createProtectionRequest(owner, 'Tern Gallery');
+  await signInToConsole(page);
+  const card = page.getByRole('article').filter({ hasText: 'Tern Gallery' });
+  await card.getByLabel('Reason').fill('Your client has not opened the invoice yet.');
+  await card.getByRole('button', { name: 'Reject' }).click();
+  await page.getByRole('status').waitFor();
+
+  await openApp(page, owner, `/invoices/${invoiceId}`);
+  await page.getByText('Ask again').scrollIntoViewIfNeeded();
+  await capture(page, 'protection/17-declined');
+});
+
+test('a write-off, and a late payment that recovers it', async ({ page }) => {
+  const { ownerEmail, invoiceId } = await createLongOverdueFunding('Ember Records');
+  await signInToConsole(page);
+  await page.getByRole('link', { name: 'Funded invoices' }).click();
+  const card = page.getByRole('article').filter({ hasText: 'Ember Records' });
+  await card.getByLabel('Reason').fill('The client has closed.');
+  await capture(page, 'staff/11-write-off', PAGE_SIZES);
+  await card.getByRole('button', { name: 'Write off' }).click();
+  await page.getByRole('status').waitFor();
+
+  await openApp(page, await signIn(ownerEmail), `/invoices/${invoiceId}`);
+  await page.getByText('Yours to keep').scrollIntoViewIfNeeded();
+  await capture(page, 'protection/18-written-off');
+
+  await postToDevConsole('/invoice-payments', { invoiceId });
+  await expectText(page, 'Funded and repaid');
+  await capture(page, 'protection/19-recovered');
+
+  await pressButton(page, /Paid online/);
+  await expectText(page, 'Repaid your funding');
+  await capture(page, 'protection/20-recovered-payment');
 });

@@ -1,8 +1,10 @@
 import { capture, PAGE_SIZES } from '../support/capture';
+import { createConflictingReport, createDispute } from '../support/disputes';
 import { API_URL } from '../support/environment';
 import {
   createApprovedProtection,
   createProtectionRequest,
+  requestConsoleCode,
   signInToConsole,
 } from '../support/protection';
 import { createOwner } from '../support/server';
@@ -33,4 +35,21 @@ test('staff console', async ({ page }) => {
 
   await page.getByRole('link', { name: 'Audit log' }).click();
   await capture(page, 'staff/06-audit-log', PAGE_SIZES);
+});
+
+test('the code step, disputes and reconciliation', async ({ page }) => {
+  const owner = await createOwner();
+  await createDispute(owner);
+  await createConflictingReport(owner);
+
+  await requestConsoleCode(page);
+  await capture(page, 'staff/08-code', PAGE_SIZES);
+
+  await signInToConsole(page);
+  await page.getByRole('link', { name: 'Disputes' }).click();
+  await capture(page, 'staff/09-disputes', PAGE_SIZES);
+
+  await page.getByRole('link', { name: 'Reconciliation' }).click();
+  await page.getByText('Conflicting report').first().waitFor();
+  await capture(page, 'staff/10-reconciliation', PAGE_SIZES);
 });

@@ -16,6 +16,13 @@ const LAYOUT_SETTLE_MS = 250;
 const RAW_VALUE_PATTERN =
   /\b(common|auth)\.[a-z]+[A-Za-z.]*\b|\b[a-z]+_[a-z_]+\b|\b[0-9a-f]{8}-[0-9a-f]{4}-|\bundefined\b|\bNaN\b|\{\{/;
 
+/** Playwright's `fullPage` option can leave a cross-origin frame, such as the vault's, undrawn. */
+async function fitViewportToPage(page: Page, width: number): Promise<void> {
+  await page.waitForTimeout(LAYOUT_SETTLE_MS);
+  const height = await page.evaluate(() => document.documentElement.scrollHeight);
+  await page.setViewportSize({ width, height });
+}
+
 /** Saves `screenshots/<name>.<width>.<scheme>.png` in dark and light, at each size. */
 export async function capture(page: Page, name: string, sizes = PHONE_SIZES): Promise<void> {
   expect
@@ -23,12 +30,12 @@ export async function capture(page: Page, name: string, sizes = PHONE_SIZES): Pr
     .not.toMatch(RAW_VALUE_PATTERN);
   for (const size of sizes) {
     await page.setViewportSize(size);
+    if (sizes === PAGE_SIZES) await fitViewportToPage(page, size.width);
     for (const colorScheme of ['dark', 'light'] as const) {
       await page.emulateMedia({ colorScheme });
       await page.waitForTimeout(LAYOUT_SETTLE_MS);
       await page.screenshot({
         path: `screenshots/${name}.${size.width}.${colorScheme}.png`,
-        fullPage: sizes === PAGE_SIZES,
       });
     }
   }

@@ -1,46 +1,24 @@
 import type { Page } from '@playwright/test';
-import { createEmailAddress, postToDevConsole } from './server';
+import moment from 'moment';
+import { createClient, sendInvoice } from './invoices';
+import { postToDevConsole } from './server';
 import { pressButton } from './test';
-
-const DAY_MS = 86_400_000;
-
-export function getInstantInDays(dayCount: number): string {
-  return new Date(Date.now() + dayCount * DAY_MS).toISOString();
-}
-
-/** Starts a plan for a new client who has saved a test card. */
-export async function createPlan(owner, { name, outcome = 'approved', ...plan }) {
-  const clientEmail = createEmailAddress('billing');
-  const { id: clientId } = await owner.api.post('/clients', {
-    name,
-    email: clientEmail,
-    country: 'US',
-  });
-  await postToDevConsole('/saved-cards', { clientId, outcome });
-  const input = { clientId, amountCents: 120_000, interval: 'monthly', ...plan };
-  return { ...(await owner.api.post('/plans', input)), clientEmail };
-}
 
 /** Opens a dispute of a paid $375.50 invoice. */
 export async function createDispute(owner, { dueDayCount = 6.5, reason = 'not_received' } = {}) {
-  const client = await owner.api.post('/clients', {
-    name: 'Kite Bakery',
-    email: createEmailAddress('kite'),
-    country: 'US',
-  });
-  const invoice = await owner.api.post('/invoices', {
-    clientId: client.id,
-    items: [{ desc: 'Menu design', qty: 1, unitCents: 37_550 }],
-    currency: 'USD',
-    dueDate: getInstantInDays(14).slice(0, 10),
-  });
-  await owner.api.post(`/invoices/${invoice.id}/send`);
+  const invoice = await sendInvoice(owner, await createClient(owner));
   const charge = await postToDevConsole('/invoice-payments', { invoiceId: invoice.id });
-  return postToDevConsole('/disputes', {
-    chargeId: charge.id,
-    respondBy: getInstantInDays(dueDayCount),
-    reason,
-  });
+  const respondBy = moment()
+    .add(dueDayCount * 24, 'hours')
+    .toISOString();
+  return postToDevConsole('/disputes', { chargeId: charge.id, respondBy, reason });
+}
+
+/** Has the network decide one dispute both ways, which staff must reconcile. */
+export async function createConflictingReport(owner): Promise<void> {
+  const { id: disputeId } = await createDispute(owner);
+  await postToDevConsole('/dispute-decisions', { disputeId, outcome: 'won' });
+  await postToDevConsole('/dispute-decisions', { disputeId, outcome: 'lost' });
 }
 
 export async function chooseEvidence(page: Page, files: Record<string, Buffer>): Promise<void> {
