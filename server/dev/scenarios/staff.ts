@@ -1,7 +1,7 @@
 import { grantStaffRole } from '@/modules/staff/roles';
 import type { Sandbox } from '../sandbox';
 
-export const STAFF_EMAIL = 'reviewer@paidwick.example';
+const STAFF_EMAIL = 'reviewer@paidwick.example';
 
 /** Repeating it for an address returns the same user. */
 export async function createStaffUser(
