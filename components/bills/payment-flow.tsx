@@ -76,6 +76,7 @@ export function PaymentFlow({ payee, account, initialValues }: PaymentFlowProps)
       summary: t('bills.pay.summary', { amount, name: payee.name }),
       onError(error) {
         review.closeReview();
+        // The date and source rows have no error line of their own.
         showRequestError(form, error, {
           amountCents: 'amount',
           sendOn: 'amount',

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { useController, type UseFormReturn } from 'react-hook-form';
+import type { UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { AccountAlert } from '@/components/accounts/account-alert';
-import { AmountInput } from '@/components/ui/amount-input';
+import { DebitAmountInput } from '@/components/accounts/debit-amount-input';
 import { Button } from '@/components/ui/button';
 import { ListGroup } from '@/components/ui/card';
 import { DateRow } from '@/components/ui/date-row';
@@ -17,22 +17,10 @@ import { useToday } from '@/hooks/use-current-user';
 import type { Account, Goal, Payee } from '@/lib/api/generated';
 import { addDays } from '@/lib/dates';
 import { i18n } from '@/lib/i18n';
-import { createAmountValidator } from '@/lib/validation';
 import { formatAmount, formatAmountInput } from '@/shared/amounts';
 import { MAXIMUM_BILL_LEAD_DAYS } from '@/shared/bills';
 import { CategoryIcon } from './category-icon';
 import { SourceRow } from './source-row';
-
-const validateAmount = createAmountValidator();
-
-/** A later payment holds nothing now, so it may exceed today's balances. */
-function findFundsProblem(draft: PaymentDraft, account: Account): string | undefined {
-  const payableCents = account.availableCents + draft.goalShareCents;
-  if (draft.isScheduled || draft.amountCents === 0 || draft.amountCents <= payableCents) {
-    return undefined;
-  }
-  return i18n.t('accounts.insufficientFunds', { amount: formatAmount(payableCents) });
-}
 
 function describeGoalShortfall(draft: PaymentDraft, account: Account): string | undefined {
   const shortfallCents = draft.amountCents - draft.goalShareCents;
@@ -63,12 +51,10 @@ export function PaymentForm({
   const { t } = useTranslation();
   const today = useToday();
   const { control } = form;
-  const {
-    field: { ref, value, onChange },
-    fieldState,
-  } = useController({ control, name: 'amount', rules: { validate: validateAmount } });
-  const { goal, sendOn, isScheduled } = draft;
-  const problem = findFundsProblem(draft, account);
+  const { goal, amountCents, goalShareCents, sendOn, isScheduled } = draft;
+  const payableCents = account.availableCents + goalShareCents;
+  // A later payment holds nothing now, so it may exceed today's balances.
+  const isShort = !isScheduled && amountCents > Math.max(payableCents, 0);
   const isFrozen = account.status === 'frozen';
   const taxGoal = goals.find(({ isTaxGoal, balanceCents }) => isTaxGoal && balanceCents > 0);
 
@@ -83,7 +69,7 @@ export function PaymentForm({
       <FormError control={control} />
       <MoneyButton
         label={t('bills.pay.review')}
-        isDisabled={isFrozen || problem !== undefined}
+        isDisabled={isFrozen || isShort}
         onPress={form.handleSubmit(onReview)}
       />
     </>
@@ -91,14 +77,11 @@ export function PaymentForm({
   return (
     <Screen header={<StackHeader leading="close" title={t('bills.pay.title')} />} footer={footer}>
       {isFrozen && <AccountAlert account={account} />}
-      <AmountInput
-        ref={ref}
-        label={t('transfers.form.amount')}
-        autoFocus={value === ''}
-        value={value}
-        onChangeText={onChange}
+      <DebitAmountInput
+        control={control}
+        name="amount"
         hint={describeGoalShortfall(draft, account)}
-        error={problem ?? fieldState.error?.message}
+        exceededLimitCents={isShort ? payableCents : undefined}
       />
       <ListGroup>
         <SourceRow
@@ -125,7 +108,12 @@ export function PaymentForm({
         <Button
           variant="plain"
           label={t('bills.pay.wholeGoal', { amount: formatAmount(goal.balanceCents) })}
-          onPress={() => onChange(formatAmountInput(goal.balanceCents))}
+          onPress={() =>
+            form.setValue('amount', formatAmountInput(goal.balanceCents), {
+              shouldDirty: true,
+              shouldValidate: true,
+            })
+          }
         />
       )}
       {!goal && taxGoal && payee.category === 'tax' && (

@@ -161,8 +161,12 @@ test('transfers', async ({ page }) => {
   await capture(page, 'banking/39-money-offline');
 });
 
-test('a transfer without an answer', async ({ page }) => {
-  await openApp(page, await createOwner({ availableCents: 482_500 }), '/transfers/new');
+test('a first transfer that gets no answer', async ({ page }) => {
+  await openApp(page, await createOwner({ availableCents: 482_500 }), '/transfers');
+  await expectText(page, 'No transfers yet');
+  await capture(page, 'banking/42-no-transfers');
+
+  await pressButton(page, 'New transfer');
   await page.getByLabel('Amount').fill('800');
   await pressButton(page, 'Review transfer');
   await respondWithServerError(page, '/transfers');

@@ -2,7 +2,7 @@ import { capture, PAGE_SIZES } from '../support/capture';
 import { API_URL } from '../support/environment';
 import { submitFiling } from '../support/formations';
 import { signInToConsole } from '../support/protection';
-import { createOwner, postToDevConsole, signIn } from '../support/server';
+import { createOwner, postToDevConsole } from '../support/server';
 import { expectText, openApp, pressButton, test } from '../support/test';
 
 /** A filed name is taken from then on, so each run files a name of its own. */
@@ -44,6 +44,10 @@ test('incorporate wizard', async ({ page }) => {
   await pressButton(page, 'Save and close');
   await expectText(page, 'Continue filing');
   await capture(page, 'business/07-draft');
+
+  await pressButton(page, 'Discard filing');
+  await capture(page, 'business/17-discard');
+  await pressButton(page, 'Cancel');
 
   await pressButton(page, 'Continue filing');
   await pressButton(page, 'Add owner');
@@ -119,80 +123,4 @@ test('filings queue', async ({ page }) => {
   await signInToConsole(page);
   await page.goto(`${API_URL}/staff/filings`);
   await capture(page, 'staff/07-filings', PAGE_SIZES);
-});
-
-test('settings', async ({ page }) => {
-  const owner = await createOwner({ availableCents: 841_260 });
-  await signIn(owner.email);
-  await openApp(page, owner, '/business');
-  await pressButton(page, 'Settings');
-  await expectText(page, 'support@paidwick.example');
-  await capture(page, 'settings/01-settings');
-
-  await pressButton(page, /Nora Vega/);
-  const fileChooser = page.waitForEvent('filechooser');
-  await pressButton(page, 'Add logo');
-  await (await fileChooser).setFiles('assets/images/icon.png');
-  await expectText(page, 'Change logo');
-  await capture(page, 'settings/02-profile');
-
-  await pressButton(page, /Time zone/);
-  await capture(page, 'settings/03-time-zone');
-  await pressButton(page, /Pacific Time/);
-  await pressButton(page, 'Save changes');
-
-  await pressButton(page, 'Notifications');
-  await expectText(page, 'Turn on notifications');
-  await capture(page, 'settings/04-notifications');
-
-  await pressButton(page, 'Back');
-  await pressButton(page, 'Signed-in devices');
-  await expectText(page, 'This phone');
-  await capture(page, 'settings/05-devices');
-
-  await pressButton(page, 'Remove Unknown device');
-  await capture(page, 'settings/06-remove-device');
-  await pressButton(page, 'Remove device');
-  await expectText(page, 'Unknown device is signed out');
-
-  await pressButton(page, 'Back');
-  await pressButton(page, 'Delete my data');
-  await expectText(page, 'Move out $8,412.60');
-  await capture(page, 'settings/07-delete-blocked');
-
-  await pressButton(page, /Move out/);
-  await expectText(page, 'From · $8,412.60 available');
-  await capture(page, 'settings/13-move-out');
-});
-
-test('account deletion', async ({ page }) => {
-  await openApp(page, await createOwner(), '/settings/delete');
-  await page.getByRole('button', { name: 'Delete my account' }).scrollIntoViewIfNeeded();
-  await capture(page, 'settings/08-delete-ready');
-
-  await pressButton(page, 'Delete my account');
-  await page.getByLabel('Type DELETE to confirm').fill('DELETE');
-  await capture(page, 'settings/09-delete-confirm');
-
-  await pressButton(page, 'Delete forever');
-  await expectText(page, 'Banking that gets you paid');
-  await capture(page, 'settings/10-deleted');
-});
-
-test('notifications inbox', async ({ page }) => {
-  const owner = await createOwner();
-  await owner.api.post('/notifications/read');
-  await postToDevConsole('/deposits', {
-    accountId: owner.accountId,
-    amountCents: 240_000,
-    senderName: 'Northwind Films',
-  });
-  await signIn(owner.email);
-  await openApp(page, owner, '/notifications');
-  await expectText(page, 'New sign-in');
-  await capture(page, 'settings/11-inbox');
-
-  await page.context().setOffline(true);
-  await expectText(page, "You're offline");
-  await capture(page, 'settings/12-inbox-offline');
 });

@@ -93,6 +93,14 @@ test('a skipped sweep', async ({ page }) => {
   await openApp(page, owner, `/goals/${goal.id}`);
   await expectText(page, 'Skipped');
   await capture(page, 'goals/14-skipped');
+
+  await pressButton(page, 'Edit');
+  await capture(page, 'goals/15-monthly-editor');
+  await pressButton(page, 'Close');
+
+  await pressButton(page, 'Add');
+  await page.getByLabel('Amount').fill('50');
+  await capture(page, 'goals/16-add');
 });
 
 test('paying estimated tax', async ({ page }) => {

@@ -1,3 +1,4 @@
+import moment from 'moment';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MenuSheet, type MenuItem } from '@/components/ui/menu-sheet';
@@ -5,7 +6,6 @@ import type { QuickAction } from '@/components/ui/quick-actions';
 import { useToday } from '@/hooks/use-current-user';
 import { useShareDownload } from '@/hooks/use-share-download';
 import type { Account } from '@/lib/api/generated';
-import { formatShortDate } from '@/lib/dates';
 import { useIsOffline } from '@/lib/stores/connection';
 import { getCalendarRange, type ActivityFilter } from './use-activity-filter';
 
@@ -40,10 +40,7 @@ export function useTransactionExport(account: Account, filter: ActivityFilter): 
     return {
       icon: 'date-range',
       label: t(`accounts.activity.periods.${period}`),
-      description: t('transfers.dateRange', {
-        earliest: formatShortDate(from),
-        latest: formatShortDate(to < today ? to : today),
-      }),
+      description: moment(from).format(period === 'lastMonth' ? 'MMMM YYYY' : 'YYYY'),
       onPress: () => shareTransactions({ from, to }),
     };
   });

@@ -95,6 +95,18 @@ test('returns to the refused field and keeps what was typed', async () => {
   expect(screen.getByLabelText('Legal name')).toHaveDisplayValue('Zoë O’Neill-Núñez');
 });
 
+test.each([
+  ['123456789', '123-45-6789'],
+  ['1234567890', '1234567890'],
+])('reveals the SSN %s as %s', async (typedText, shownText) => {
+  await renderApp('/', { user: buildUser({ kycStatus: 'pending', identitySubmittedAt: null }) });
+  await typeText('SSN or ITIN', typedText);
+
+  await pressButton('Show number');
+
+  expect(screen.getByLabelText('SSN or ITIN')).toHaveDisplayValue(shownText);
+});
+
 test('shows the support address to a rejected owner', async () => {
   api.onGet('/service-info').reply(200, { isDemo: false, supportEmail: 'help@example.com' });
 

@@ -40,7 +40,7 @@ export const accounts = {
     bills: 'Bills',
     billsHint: 'Pay more than 5,000 U.S. billers',
     offerTitle: 'Open a Paidwick account',
-    offerBody: 'For goals, bills and protected invoices',
+    offerBody: 'Goals, bills and invoice protection',
   },
   setup: {
     header: 'Add an account',
