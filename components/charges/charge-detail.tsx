@@ -31,6 +31,8 @@ function StatusNotice({ charge }: ChargeProps): ReactElement | null {
       />
     );
   }
+  if (charge.status === 'disputed')
+    return <Notice tone="warning" icon="gavel" body={t('charges.detail.disputed')} />;
   if (!charge.failureReason) return null;
   return (
     <Notice

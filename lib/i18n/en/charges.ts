@@ -57,6 +57,7 @@ export const charges = {
     cardPending: "We're checking with the card's bank. It won't be charged twice.",
     failed: "This payment didn't go through",
     returned: 'This payment was returned and taken back out of your balance',
+    disputed: 'Your client disputed this payment, so it was taken back out of your balance.',
     refunds: 'Refunds',
     refundStatus: { succeeded: 'Refunded', pending: 'Refund processing', failed: 'Refund failed' },
   },

@@ -18,7 +18,7 @@ export const plans = {
   notices: {
     retrying: {
       title: 'The last payment was declined',
-      body: "We told your client, and we'll try again on {{date}}.",
+      body: "We'll try again on {{date}}. Your client has been told.",
     },
     deactivated: {
       title: 'Deactivated on {{date}}',
