@@ -9,7 +9,8 @@ import { Icon } from './icon';
 import { Text } from './text';
 
 const DURATIONS_MS = { success: 3_000, error: 6_000 };
-const HEADER_CLEARANCE = 64;
+// A toast covers the header's title, and leaves its buttons and the content below it visible.
+const HEADER_BUTTON_CLEARANCE = 52;
 
 function ToastCard({
   message,
@@ -26,19 +27,20 @@ function ToastCard({
         slideStyle,
         {
           position: 'absolute',
-          top: top + HEADER_CLEARANCE,
-          left: 20,
-          right: 20,
+          top: top + 6,
+          left: HEADER_BUTTON_CLEARANCE,
+          right: HEADER_BUTTON_CLEARANCE,
+          alignItems: 'center',
           pointerEvents: 'none',
         },
       ]}
     >
       <View
         role="status"
-        className="flex-row items-center gap-2.5 rounded-[14px] bg-foreground px-4 py-3"
+        className="max-w-full flex-row items-center gap-2.5 rounded-[22px] bg-foreground px-4 py-3"
       >
         <Icon name={tone === 'success' ? 'check-circle' : 'error'} size={20} color="background" />
-        <Text variant="row" color="background" className="flex-1">
+        <Text variant="row" color="background" className="shrink">
           {message}
         </Text>
       </View>

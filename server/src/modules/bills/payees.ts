@@ -21,6 +21,7 @@ function maskAccountNumber(accountNumber: string): string {
 export function serializePayee({ payee, biller }: { payee: PayeeRow; biller: BillerRow }): Payee {
   return {
     id: payee.id,
+    userId: payee.userId,
     billerId: biller.id,
     billerName: biller.name,
     category: biller.category,

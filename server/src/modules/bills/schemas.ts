@@ -48,6 +48,7 @@ export type PayeeInput = z.output<typeof payeeInputSchema>;
 export const payeeSchema = z
   .object({
     id: z.uuid(),
+    userId: z.uuid(),
     billerId: z.uuid(),
     billerName: z.string(),
     category: categorySchema,

@@ -27,7 +27,7 @@ const selectGoals = defineStatement((db) =>
 export async function listGoals({ db, userId, today }: GoalReader): Promise<Goal[]> {
   const results = await selectGoals(db).execute({ userId });
   return results.map(({ row, balanceCents }) => {
-    const { userId, createdAt, deletedAt, ...goal } = row;
+    const { createdAt, deletedAt, ...goal } = row;
     const nextTaxDate = goal.isTaxGoal ? getNextEstimatedTaxDate(today) : null;
     return { ...goal, balanceCents, nextTaxDate };
   });

@@ -33,6 +33,7 @@ export const goalAmountSchema = z
 export const goalSchema = z
   .object({
     id: z.uuid(),
+    userId: z.uuid(),
     name: z.string(),
     targetCents: z.int().nullable(),
     ruleType: z.enum(GOAL_RULE_TYPES),

@@ -1,4 +1,4 @@
-import { execFileSync } from 'node:child_process';
+import { extractText } from 'unpdf';
 import { expect } from 'vitest';
 import { createDraftInvoice, createSentInvoice } from '@dev/scenarios/invoices';
 import { test } from '@test/test-server';
@@ -12,8 +12,8 @@ async function readPdfPages(server, input: Partial<InvoiceInput>) {
   const { api, userId } = await server.createOwnerWithAccount();
   const { id } = await createSentInvoice(server, { userId, ...input });
   const { body } = await api.get(`/invoices/${id}/pdf`).expect('Content-Type', 'application/pdf');
-  const text = execFileSync('pdftotext', ['-layout', '-', '-'], { input: body, encoding: 'utf8' });
-  return text.replace(/ +/g, ' ').split('\f').slice(0, -1);
+  const { text: pages } = await extractText(new Uint8Array(body));
+  return pages;
 }
 
 test('prints 2 × $150 and 1 × $75.50 with a $375.50 subtotal on one page', async ({ server }) => {

@@ -16,5 +16,5 @@ export async function findLogoPath(
 export async function sendLogo(db: Database, response: Response, userId: string): Promise<void> {
   const [row] = await db.select().from(logos).where(eq(logos.userId, userId));
   const { contentType, content } = requireFound(row, 'logo', 'of this link');
-  response.type(contentType).send(content);
+  response.set('Cache-Control', 'private, max-age=3600').type(contentType).send(content);
 }
