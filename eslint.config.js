@@ -4,7 +4,10 @@ const { defineConfig } = require('eslint/config');
 module.exports = defineConfig(
   { ignores: ['server', '**/dist', '**/.expo', 'lib/api/generated', 'test-results'] },
   expoConfig,
-  { files: ['*.js', 'dev/*.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
+  {
+    files: ['*.js', 'dev/*.js'],
+    languageOptions: { globals: { __dirname: 'readonly', __filename: 'readonly' } },
+  },
   {
     files: ['**/*.ts', '**/*.tsx'],
     rules: {
