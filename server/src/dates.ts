@@ -8,8 +8,10 @@ export function getLocalDate(instant: Date, timeZone: string): string {
 }
 
 export function addDays(date: string, dayCount: number): string {
-  // Parsing with `Date` takes a fraction of moment's time, and a transfer calls this several times.
-  return moment.utc(new Date(date)).add(dayCount, 'days').format(DATE_FORMAT);
+  // `Date` takes a fraction of moment's time, and each transfer calls this several times.
+  const midnight = new Date(date);
+  midnight.setUTCDate(midnight.getUTCDate() + dayCount);
+  return midnight.toISOString().slice(0, DATE_FORMAT.length);
 }
 
 export function countDaysBetween(startDate: string, endDate: string): number {

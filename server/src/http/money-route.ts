@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import type { Database } from '@/db/database';
 import type { Dependencies } from '@/dependencies';
 import { hashRequest, runIdempotently } from '@/journal/idempotency';
 import type { OwnerTransaction } from '@/journal/owner-transaction';
@@ -17,12 +18,15 @@ export const idempotencyHeadersSchema = z.object({
   'Idempotency-Key': z.string().regex(/^[\x21-\x7e]{1,200}$/),
 });
 
-interface MoneyHandler<Params, Query, Body, Result> {
+interface MoneyHandler<Params, Query, Body, Result, ReadResult> {
   response: z.ZodType<Result>;
+  /** One query whose result `handle` needs. It runs under the owner lock, in the lock's round trip. */
+  read?(db: Database, owner: { userId: string }): Promise<ReadResult>;
   /** Runs once for each key, under the owner lock. A returned `Problem` commits and is replayed. */
   handle(
     transaction: OwnerTransaction,
     input: RouteInput<Params, Query, Body>,
+    readResult: NoInfer<ReadResult>,
   ): Promise<NoInfer<Result> | Problem>;
   /**
    * Runs after the commit, and again on a replay, with no transaction open: it calls the provider
@@ -35,8 +39,15 @@ interface MoneyHandler<Params, Query, Body, Result> {
 }
 
 /** Declares a route that moves money. It requires an `Idempotency-Key` header. */
-export function defineMoneyRoute<Params, Query, Body, Result extends { id: string }>(
-  route: RouteDeclaration<Params, Query, Body> & MoneyHandler<Params, Query, Body, Result>,
+export function defineMoneyRoute<
+  Params,
+  Query,
+  Body,
+  Result extends { id: string },
+  ReadResult = undefined,
+>(
+  route: RouteDeclaration<Params, Query, Body> &
+    MoneyHandler<Params, Query, Body, Result, ReadResult>,
 ): Route {
   return {
     ...route,
@@ -53,7 +64,10 @@ export function defineMoneyRoute<Params, Query, Body, Result extends { id: strin
       const outcome = await runIdempotently(
         dependencies,
         { userId, key, requestHash },
-        (transaction) => route.handle(transaction, input),
+        {
+          read: async (db) => route.read?.(db, { userId }) as ReadResult,
+          work: (transaction, readResult) => route.handle(transaction, input, readResult),
+        },
       );
       if (outcome instanceof Problem) throw outcome;
 

@@ -1,6 +1,6 @@
 import { createHash } from 'node:crypto';
 import { and, eq, sql } from 'drizzle-orm';
-import { defineStatement } from '@/db/database';
+import { defineStatement, type TransactionSteps } from '@/db/database';
 import type { Dependencies } from '@/dependencies';
 import { createUnauthenticatedProblem } from '@/http/authentication';
 import { createRefusal, Problem, type ProblemBody } from '@/http/problem';
@@ -69,22 +69,22 @@ function replayOutcome(
   return 'problem' in outcome ? new Problem(outcome.problem) : outcome.record;
 }
 
-/** Runs `work` once for each key. The key, the request's hash and the outcome commit with `work`. */
-export async function runIdempotently(
+/** Runs `steps.work` once for each key. The key, the request's hash and the outcome commit with it. */
+export async function runIdempotently<ReadResult>(
   dependencies: Dependencies,
   request: KeyedRequest,
-  work: (transaction: OwnerTransaction) => Promise<StoredRecord | Problem>,
+  steps: Omit<TransactionSteps<OwnerTransaction, ReadResult, StoredRecord | Problem>, 'write'>,
 ): Promise<StoredRecord | Problem> {
   const { result } = await runOwnerTransactionSteps(dependencies, request.userId, {
-    read: (db) => selectKey(db).execute(request),
-    async work(transaction, [stored]) {
+    read: (db) => Promise.all([selectKey(db).execute(request), steps.read(db)]),
+    async work(transaction, [[stored], readResult]) {
       // The request was authenticated before the lock, and a deletion may have committed since.
       if (transaction.owner.deletedAt) {
         throw createUnauthenticatedProblem(`userId ${request.userId} is deleted`);
       }
       if (stored) return { result: replayOutcome(request, stored) };
 
-      const result = await work(transaction);
+      const result = await steps.work(transaction, readResult);
       const outcome: StoredOutcome =
         result instanceof Problem ? { problem: result.body } : { record: result };
       const newKey = { ...request, outcomeJson: JSON.stringify(outcome), now: transaction.now };

@@ -50,8 +50,8 @@ export function runOwnerTransaction<Result>(
 }
 
 /**
- * `steps.read` is one statement, sent behind the lock's. PostgreSQL starts it after the lock is
- * granted, so it sees what the previous holder committed.
+ * `steps.read` is sent behind the lock's statement. PostgreSQL starts it after the lock is granted,
+ * so it sees what the previous holder committed.
  */
 export function runOwnerTransactionSteps<ReadResult, Result>(
   { db: pooledDb, clock, config }: TransactionDependencies,

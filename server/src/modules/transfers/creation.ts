@@ -101,14 +101,18 @@ function getKind(source: Account, destination: Account): Transfer['kind'] {
   return destination.kind === 'internal' ? 'inbound' : 'external';
 }
 
-/** Starts or schedules a transfer. A refusal is returned, so that its failed record commits. */
+/**
+ * Starts or schedules a transfer. A refusal is returned, so that its failed record commits.
+ * `lockedAccounts` are the owner's accounts, if the caller has already read them in `transaction`.
+ */
 export async function createTransfer(
   transaction: OwnerTransaction,
   input: TransferInput,
+  lockedAccounts?: Account[],
 ): Promise<Transfer | Problem> {
   const { db, userId, owner, now, today } = transaction;
   const { amountCents, memo = '', scheduledFor = today } = input;
-  const ownerAccounts = await listAccounts(db, { userId });
+  const ownerAccounts = lockedAccounts ?? (await listAccounts(db, { userId }));
   const source = pickAccount(ownerAccounts, input.fromAccountId);
   const destination = pickAccount(ownerAccounts, input.toAccountId);
 

@@ -4,6 +4,7 @@ import { defineMoneyRoute } from '@/http/money-route';
 import { createPageSchema, pageQuerySchema } from '@/http/pagination';
 import { defineRoute } from '@/http/route';
 import { runOwnerTransaction } from '@/journal/owner-transaction';
+import { listAccounts } from '@/modules/accounts/accounts';
 import { createTransfer, estimateTransferArrival } from './creation';
 import { cancelTransfer } from './scheduling';
 import {
@@ -50,7 +51,8 @@ export const transferRoutes = [
     status: 201,
     body: transferInputSchema,
     response: transferSchema,
-    handle: (transaction, { body }) => createTransfer(transaction, body),
+    read: listAccounts,
+    handle: (transaction, { body }, accounts) => createTransfer(transaction, body, accounts),
   }),
   defineRoute({
     operationId: 'getTransfer',
