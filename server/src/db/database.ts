@@ -1,3 +1,4 @@
+import { Socket } from 'node:net';
 import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
 import pg from 'pg';
 import type { Logger } from 'pino';
@@ -8,13 +9,17 @@ export type PooledDatabase = Database & { $client: pg.Pool };
 
 const CONNECTION_TIMEOUT_MS = 10_000;
 
-/** Sends the statements of one tick in one socket write, which costs more than the rest of a query. */
-class BatchingClient extends pg.Client {
-  override query(...args: unknown[]): never {
-    const { stream } = this.connection;
-    stream.cork();
-    process.nextTick(() => stream.uncork());
-    return Reflect.apply(super.query, this, args) as never;
+/**
+ * pg corks its socket around each prepared statement. Staying corked until the next tick sends
+ * statements that are issued together in one write, which costs more than the rest of a query.
+ */
+class BatchingSocket extends Socket {
+  override cork(): void {
+    if (this.writableCorked === 0) {
+      super.cork();
+      process.nextTick(() => this.uncork());
+    }
+    super.cork();
   }
 }
 
@@ -25,7 +30,7 @@ export function createDatabase(databaseUrl: string, logger: Logger, poolSize = 1
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     // Statements passed to one Promise.all share a round trip and still run in order.
     pipeline: true,
-    Client: BatchingClient,
+    stream: () => new BatchingSocket(),
   });
   const logConnectionError = (error: Error) =>
     logger.warn({ err: error }, 'database connection lost');
@@ -85,7 +90,10 @@ export async function runTransactionSteps<ReadResult, Result>(
   const client = await pooledDb.$client.connect();
   const db = getConnectionDatabase(client);
   try {
-    const [, readResult] = await Promise.all([client.query('begin'), steps.read(db)]);
+    const [, readResult] = await Promise.all([
+      client.query({ name: 'begin', text: 'begin' }),
+      steps.read(db),
+    ]);
     const result = await steps.work(db, readResult);
     const [, { command }] = await Promise.all([steps.write?.(db, result), client.query('commit')]);
     // PostgreSQL answers COMMIT with ROLLBACK when `work` caught a failed statement.

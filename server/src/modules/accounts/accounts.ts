@@ -42,6 +42,7 @@ export async function listAccounts(db: Database, params: { userId: string }): Pr
           };
     return {
       id,
+      userId: row.userId,
       kind,
       name,
       institution,

@@ -7,6 +7,7 @@ import { ACCOUNT_KINDS, ACCOUNT_STATUSES, TRANSACTION_STATUSES, TRANSACTION_TYPE
 export const accountSchema = z
   .object({
     id: z.uuid(),
+    userId: z.uuid(),
     kind: z.enum(ACCOUNT_KINDS),
     name: z.string(),
     institution: z.string(),
