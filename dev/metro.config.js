@@ -1,14 +1,3 @@
-const path = require('node:path');
-const { getDefaultConfig } = require('expo/metro-config');
-const { withNativeWind } = require('nativewind/metro');
+const { createMetroConfig } = require('../metro.base');
 
-const repositoryRoot = path.resolve(__dirname, '..');
-const config = getDefaultConfig(__dirname);
-config.watchFolders = [repositoryRoot];
-
-module.exports = withNativeWind(config, {
-  input: path.join(repositoryRoot, 'global.css'),
-  configPath: path.join(repositoryRoot, 'tailwind.config.js'),
-  inlineRem: 16,
-  disableTypeScriptGeneration: true,
-});
+module.exports = createMetroConfig(__dirname);

@@ -3,7 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { ConfirmSheet } from '@/components/ui/confirm-sheet';
 import { IconButton } from '@/components/ui/icon-button';
 import { useConfirmation } from '@/hooks/use-confirmation';
-import { removeClient, type Client } from '@/lib/api/generated';
+import type { Client } from '@/lib/api/generated';
+import { removeClient } from '@/lib/api/generated/sdk.gen';
 import { goBack } from '@/lib/navigation';
 import { showToast } from '@/lib/stores/toast';
 

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ConfirmSheet } from '@/components/ui/confirm-sheet';
 import { IconButton } from '@/components/ui/icon-button';
 import { useConfirmation } from '@/hooks/use-confirmation';
-import { discardFormation } from '@/lib/api/generated';
+import { discardFormation } from '@/lib/api/generated/sdk.gen';
 import { showToast } from '@/lib/stores/toast';
 
 /** Deletes a draft or a rejected filing after a confirmation. */

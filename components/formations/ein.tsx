@@ -6,7 +6,7 @@ import { ConfirmSheet } from '@/components/ui/confirm-sheet';
 import { Text } from '@/components/ui/text';
 import { cacheFormation } from '@/hooks/formations/use-formation';
 import { useConfirmation } from '@/hooks/use-confirmation';
-import { requestEin } from '@/lib/api/generated';
+import { requestEin } from '@/lib/api/generated/sdk.gen';
 import { useDeviceServices } from '@/lib/device/services';
 import { useIsOffline } from '@/lib/stores/connection';
 import { showToast } from '@/lib/stores/toast';

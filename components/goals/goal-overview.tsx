@@ -12,7 +12,7 @@ import { Text } from '@/components/ui/text';
 import { formatRoundAmount } from '@/lib/amounts';
 import type { Goal } from '@/lib/api/generated';
 import {
-  listGoalsQueryKey,
+  listGoalsOptions,
   updateGoalMutation,
 } from '@/lib/api/generated/@tanstack/react-query.gen';
 import { queryClient } from '@/lib/api/query-client';
@@ -57,7 +57,7 @@ function RuleSwitch({ goal }: { goal: Goal }): ReactElement {
     async onSuccess({ active }) {
       showToast(t(active ? 'goals.detail.switchedOn' : 'goals.detail.switchedOff'));
       // Staying pending until the list is fresh keeps the switch from flipping back and forth.
-      await queryClient.invalidateQueries({ queryKey: listGoalsQueryKey() });
+      await queryClient.invalidateQueries({ queryKey: listGoalsOptions().queryKey });
     },
   });
   return (

@@ -4,13 +4,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConfirmSheet } from '@/components/ui/confirm-sheet';
 import { Notice } from '@/components/ui/notice';
+import type { Invoice } from '@/lib/api/generated';
 import {
   resendInvoice,
   sendInvoiceReminder,
   stopInvoiceSeries,
   voidInvoice,
-  type Invoice,
-} from '@/lib/api/generated';
+} from '@/lib/api/generated/sdk.gen';
 import { cacheInvoice } from '@/lib/invoices/cache';
 import { showToast } from '@/lib/stores/toast';
 import { formatAmount } from '@/shared/amounts';

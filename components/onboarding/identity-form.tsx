@@ -14,7 +14,7 @@ import { useAndroidBack } from '@/hooks/use-android-back';
 import { showRequestError, useAppForm } from '@/hooks/use-app-form';
 import { getProblem } from '@/lib/api/errors';
 import {
-  getMeQueryKey,
+  getMeOptions,
   submitIdentityMutation,
 } from '@/lib/api/generated/@tanstack/react-query.gen';
 import { queryClient } from '@/lib/api/query-client';
@@ -53,7 +53,7 @@ export function IdentityForm(): ReactElement {
     ...submitIdentityMutation(),
     onSuccess(user) {
       useOnboardingStore.setState({ hasUnseenResult: true });
-      queryClient.setQueryData(getMeQueryKey(), user);
+      queryClient.setQueryData(getMeOptions().queryKey, user);
     },
     onError(error) {
       const invalidStepIndex = findStepWithError(error);

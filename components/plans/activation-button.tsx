@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/button';
 import { ConfirmSheet } from '@/components/ui/confirm-sheet';
 import type { Plan } from '@/lib/api/generated';
-import { getPlanQueryKey, updatePlanMutation } from '@/lib/api/generated/@tanstack/react-query.gen';
+import { getPlanOptions, updatePlanMutation } from '@/lib/api/generated/@tanstack/react-query.gen';
 import { formatLongDate } from '@/lib/dates';
 import { useIsOffline } from '@/lib/stores/connection';
 import { showToast } from '@/lib/stores/toast';
@@ -27,7 +27,7 @@ function ActivationSheet({
   const update = useMutation({
     ...updatePlanMutation(),
     onSuccess(updatedPlan) {
-      queryClient.setQueryData(getPlanQueryKey({ path }), updatedPlan);
+      queryClient.setQueryData(getPlanOptions({ path }).queryKey, updatedPlan);
       onClose();
       showToast(t(`plans.${change}.done`));
     },

@@ -16,10 +16,7 @@ import { Text } from '@/components/ui/text';
 import { showRequestError, useAppForm } from '@/hooks/use-app-form';
 import { useDiscardGuard } from '@/hooks/use-discard-guard';
 import type { Address, User } from '@/lib/api/generated';
-import {
-  getMeQueryKey,
-  updateProfileMutation,
-} from '@/lib/api/generated/@tanstack/react-query.gen';
+import { getMeOptions, updateProfileMutation } from '@/lib/api/generated/@tanstack/react-query.gen';
 import { queryClient } from '@/lib/api/query-client';
 import { formatLongDate } from '@/lib/dates';
 import { goBack } from '@/lib/navigation';
@@ -65,7 +62,7 @@ export function ProfileForm({ user }: { user: User }): ReactElement {
   const update = useMutation({
     ...updateProfileMutation(),
     onSuccess(savedUser) {
-      queryClient.setQueryData(getMeQueryKey(), savedUser);
+      queryClient.setQueryData(getMeOptions().queryKey, savedUser);
       showToast(t('settings.profile.saved'));
       discardGuard.release();
       goBack();

@@ -7,7 +7,7 @@ import { Badge } from '@/components/ui/badge';
 import { IconDisc } from '@/components/ui/icon';
 import { ListRow } from '@/components/ui/list-row';
 import type { Transfer } from '@/lib/api/generated';
-import { getTransferQueryKey } from '@/lib/api/generated/@tanstack/react-query.gen';
+import { getTransferOptions } from '@/lib/api/generated/@tanstack/react-query.gen';
 import { formatDay } from '@/lib/dates';
 import { getShownStatus, TRANSFER_STATUS_TONES } from '@/lib/transfers';
 import { removeAccountMask } from '@/shared/account-names';
@@ -28,7 +28,9 @@ export function TransferRow({ transfer, updatedAt }: TransferRowProps): ReactEle
 
   function openTransfer(): void {
     if (updatedAt)
-      queryClient.setQueryData(getTransferQueryKey({ path: { id } }), transfer, { updatedAt });
+      queryClient.setQueryData(getTransferOptions({ path: { id } }).queryKey, transfer, {
+        updatedAt,
+      });
     router.push(`/transfers/${id}`);
   }
 

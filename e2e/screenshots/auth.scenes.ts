@@ -1,4 +1,4 @@
-import { capture } from '../support/capture';
+import { captureScreen } from '../support/capture';
 import { fillAddress, fillPersonalDetails } from '../support/onboarding';
 import {
   createEmailAddress,
@@ -12,56 +12,56 @@ test('sign-in and onboarding', async ({ page }) => {
   const email = createEmailAddress('nora');
   await openApp(page);
   await expectText(page, 'Demo, no real money');
-  await capture(page, 'auth/01-welcome');
+  await captureScreen(page, 'auth/01-welcome');
 
   await page.getByLabel('Email').fill(email);
   await pressButton(page, 'Continue');
   await page.getByLabel('Six-digit code').fill('000000');
   await expectText(page, "That code isn't right");
-  await capture(page, 'auth/02-code-refused');
+  await captureScreen(page, 'auth/02-code-refused');
 
   await page.getByLabel('Six-digit code').fill(await readSignInCode(email));
   await expectText(page, 'Tell us who you are');
   await pressButton(page, 'Continue');
-  await capture(page, 'auth/03-personal-invalid');
+  await captureScreen(page, 'auth/03-personal-invalid');
 
   await fillPersonalDetails(page);
   await pressButton(page, 'Continue');
   await fillAddress(page);
-  await capture(page, 'auth/04-address');
+  await captureScreen(page, 'auth/04-address');
 
   await pressButton(page, 'Continue');
   await page.getByLabel('Business name').fill('Vega Studio');
   await page.getByLabel('Phone').fill('+1 503 555 0142');
-  await capture(page, 'auth/05-business');
+  await captureScreen(page, 'auth/05-business');
 
   await pressButton(page, 'Verify my identity');
   await expectText(page, "You're verified");
-  await capture(page, 'auth/06-approved');
+  await captureScreen(page, 'auth/06-approved');
 
   await pressButton(page, 'Not now');
   await expectText(page, 'Open or link an account');
-  await capture(page, 'auth/07-first-home');
+  await captureScreen(page, 'auth/07-first-home');
 });
 
 test('identity review states', async ({ page }) => {
   await openApp(page, await createOwnerWithoutAccount('123-45-2222'));
   await expectText(page, "We're checking your details");
-  await capture(page, 'auth/08-pending');
+  await captureScreen(page, 'auth/08-pending');
 
   await openApp(page, await createOwnerWithoutAccount('123-45-9999'));
   await expectText(page, 'support@paidwick.example');
-  await capture(page, 'auth/09-rejected');
+  await captureScreen(page, 'auth/09-rejected');
 });
 
 test('lock states', async ({ page }) => {
   const owner = await createOwner();
   await openApp(page, owner, '/', { 'dev.unlock': 'cancel' });
   await expectText(page, 'Paidwick is locked');
-  await capture(page, 'auth/10-locked');
+  await captureScreen(page, 'auth/10-locked');
 
   await page.evaluate(() => localStorage.setItem('dev.unlock', 'no-passcode'));
   await pressButton(page, 'Unlock');
   await expectText(page, 'Set a passcode to continue');
-  await capture(page, 'auth/11-no-passcode');
+  await captureScreen(page, 'auth/11-no-passcode');
 });

@@ -1,4 +1,4 @@
-import { capture } from '../support/capture';
+import { captureScreen } from '../support/capture';
 import { createGoal, TAX_GOAL } from '../support/goals';
 import { respondWithServerError } from '../support/responses';
 import { createOwner, createOwnerWithoutAccount, postToDevConsole } from '../support/server';
@@ -32,33 +32,33 @@ async function createActiveOwner() {
 test('opening an account and linking a bank', async ({ page }) => {
   await openApp(page, await createOwnerWithoutAccount(), '/money');
   await expectText(page, 'Open account');
-  await capture(page, 'banking/01-money-empty');
+  await captureScreen(page, 'banking/01-money-empty');
 
   await pressButton(page, 'Open account');
   await expectText(page, 'Cedar Community Bank');
-  await capture(page, 'banking/02-open');
+  await captureScreen(page, 'banking/02-open');
 
   await page.getByRole('radio', { name: /A bank I already have/ }).click();
-  await capture(page, 'banking/03-link');
+  await captureScreen(page, 'banking/03-link');
 
   const popup = page.waitForEvent('popup');
   await pressButton(page, 'Continue to my bank');
   await expectText(await popup, 'Connect your bank');
-  await capture(await popup, 'banking/04-bank-page');
+  await captureScreen(await popup, 'banking/04-bank-page');
 
   await pressButton(await popup, 'Harbor Credit Union');
   await expectText(page, 'Your bank is linked');
-  await capture(page, 'banking/05-linked');
+  await captureScreen(page, 'banking/05-linked');
 
   await pressButton(page, 'Done');
   await expectText(page, 'Payouts');
-  await capture(page, 'banking/06-money-linked-only');
+  await captureScreen(page, 'banking/06-money-linked-only');
 
   await pressButton(page, /Open a Paidwick account/);
   await pressButton(page, 'Open my account');
   await pressButton(page, 'View account');
   await expectText(page, 'No activity yet');
-  await capture(page, 'banking/07-account-empty');
+  await captureScreen(page, 'banking/07-account-empty');
 });
 
 test('accounts', async ({ page }) => {
@@ -66,105 +66,105 @@ test('accounts', async ({ page }) => {
   await postToDevConsole('/bank-disconnections', { accountId: owner.linkedAccountId });
   await openApp(page, owner, '/money');
   await expectText(page, 'Available to spend');
-  await capture(page, 'banking/10-money');
+  await captureScreen(page, 'banking/10-money');
 
   await pressButton(page, /^Business checking/);
   await pressButton(page, 'Show Account number');
   await expectText(page, '990000123');
-  await capture(page, 'banking/11-account');
+  await captureScreen(page, 'banking/11-account');
 
   await pressButton(page, /Member FDIC/);
-  await capture(page, 'banking/12-insurance');
+  await captureScreen(page, 'banking/12-insurance');
   await pressButton(page, 'Close');
 
   await pressButton(page, 'Statements');
-  await capture(page, 'banking/13-statements');
+  await captureScreen(page, 'banking/13-statements');
   await pressButton(page, 'Close');
 
   await pressButton(page, 'Export');
-  await capture(page, 'banking/21-export');
+  await captureScreen(page, 'banking/21-export');
   await pressButton(page, 'Close');
 
   await pressButton(page, 'Search activity');
-  await capture(page, 'banking/14-search');
+  await captureScreen(page, 'banking/14-search');
 
   await pressButton(page, /rejected this transfer/);
-  await capture(page, 'banking/15-transaction');
+  await captureScreen(page, 'banking/15-transaction');
   await pressButton(page, 'Close');
 
   await pressButton(page, 'Any date');
   await pressButton(page, 'Custom dates');
   await page.getByRole('searchbox').fill('plumber');
   await expectText(page, 'Nothing matches');
-  await capture(page, 'banking/16-no-matches');
+  await captureScreen(page, 'banking/16-no-matches');
 
   await pressButton(page, 'Back');
   await pressButton(page, 'Manage');
-  await capture(page, 'banking/17-linked-banks');
+  await captureScreen(page, 'banking/17-linked-banks');
 
   await pressButton(page, /^Harbor Credit Union/);
-  await capture(page, 'banking/18-bank-menu');
+  await captureScreen(page, 'banking/18-bank-menu');
 
   await pressButton(page, 'View activity');
   await expectText(page, 'Fern Street Coffee');
-  await capture(page, 'banking/19-linked-account');
+  await captureScreen(page, 'banking/19-linked-account');
 
   await pressButton(page, 'Manage');
   await pressButton(page, 'Remove bank');
   await expectText(page, 'stop syncing');
   await pressButton(page, 'Remove bank');
   await expectText(page, 'scheduled or on its way');
-  await capture(page, 'banking/20-removal-refused');
+  await captureScreen(page, 'banking/20-removal-refused');
 });
 
 test('transfers', async ({ page }) => {
   await openApp(page, await createActiveOwner(), '/money');
   await pressButton(page, 'Transfer');
   await page.getByLabel('Amount').fill('1234567.89');
-  await capture(page, 'banking/30-transfer-insufficient');
+  await captureScreen(page, 'banking/30-transfer-insufficient');
 
   await page.getByLabel('Amount').fill('800');
   await page.getByLabel('Memo').fill('Quarterly savings');
-  await capture(page, 'banking/31-transfer');
+  await captureScreen(page, 'banking/31-transfer');
 
   await pressButton(page, /From · /);
-  await capture(page, 'banking/32-transfer-from');
+  await captureScreen(page, 'banking/32-transfer-from');
   await pressButton(page, 'Close');
 
   await pressButton(page, 'Review transfer');
-  await capture(page, 'banking/33-review');
+  await captureScreen(page, 'banking/33-review');
 
   await pressButton(page, 'Send $800.00');
   await expectText(page, 'Transfer on its way');
-  await capture(page, 'banking/34-receipt');
+  await captureScreen(page, 'banking/34-receipt');
 
   await pressButton(page, 'Done');
   await pressButton(page, /^Transfers/);
   await expectText(page, 'Studio rent');
-  await capture(page, 'banking/35-history');
+  await captureScreen(page, 'banking/35-history');
 
   await pressButton(page, /Failed/);
-  await capture(page, 'banking/36-failed');
+  await captureScreen(page, 'banking/36-failed');
   await pressButton(page, 'Back');
 
   await pressButton(page, /Studio rent/);
-  await capture(page, 'banking/37-scheduled');
+  await captureScreen(page, 'banking/37-scheduled');
 
   await pressButton(page, 'Cancel transfer');
-  await capture(page, 'banking/38-cancel');
+  await captureScreen(page, 'banking/38-cancel');
   await pressButton(page, 'Keep it');
 
   await pressButton(page, 'Back');
   await pressButton(page, 'Back');
   await page.context().setOffline(true);
   await expectText(page, "You're offline");
-  await capture(page, 'banking/39-money-offline');
+  await captureScreen(page, 'banking/39-money-offline');
 });
 
 test('a first transfer that gets no answer', async ({ page }) => {
   await openApp(page, await createOwner({ availableCents: 482_500 }), '/transfers');
   await expectText(page, 'No transfers yet');
-  await capture(page, 'banking/42-no-transfers');
+  await captureScreen(page, 'banking/42-no-transfers');
 
   await pressButton(page, 'New transfer');
   await page.getByLabel('Amount').fill('800');
@@ -172,5 +172,5 @@ test('a first transfer that gets no answer', async ({ page }) => {
   await respondWithServerError(page, '/transfers');
   await pressButton(page, 'Send $800.00');
   await expectText(page, 'Checking with the bank');
-  await capture(page, 'banking/41-checking');
+  await captureScreen(page, 'banking/41-checking');
 });

@@ -1,4 +1,4 @@
-import { capture, PAGE_SIZES } from '../support/capture';
+import { captureScreen, PAGE_SIZES } from '../support/capture';
 import { API_URL } from '../support/environment';
 import { submitFiling } from '../support/formations';
 import { signInToConsole } from '../support/protection';
@@ -13,24 +13,24 @@ function createCompanyName() {
 test('incorporate wizard', async ({ page }) => {
   await openApp(page, await createOwner(), '/business');
   await expectText(page, 'Make it official');
-  await capture(page, 'business/01-invitation');
+  await captureScreen(page, 'business/01-invitation');
 
   await pressButton(page, 'Form your company');
   await expectText(page, 'Estimates as of');
-  await capture(page, 'business/02-entity');
+  await captureScreen(page, 'business/02-entity');
 
   await pressButton(page, 'Continue');
   await expectText(page, 'Where should it be formed?');
-  await capture(page, 'business/03-state');
+  await captureScreen(page, 'business/03-state');
 
   await pressButton(page, 'Continue');
   await page.getByLabel('Company name').fill('Blue Hen Holdings LLC');
   await expectText(page, 'Already taken in Wyoming');
-  await capture(page, 'business/04-name-taken');
+  await captureScreen(page, 'business/04-name-taken');
 
   await page.getByLabel('Company name').fill('Vega Trust Films LLC');
   await expectText(page, 'Available in Wyoming');
-  await capture(page, 'business/05-name-available');
+  await captureScreen(page, 'business/05-name-available');
 
   await pressButton(page, 'Continue');
   await pressButton(page, 'Add owner');
@@ -39,21 +39,21 @@ test('incorporate wizard', async ({ page }) => {
   await page.getByLabel('Share 2').fill('30');
   await pressButton(page, 'Continue');
   await expectText(page, 'It totals 90% now');
-  await capture(page, 'business/06-members-refused');
+  await captureScreen(page, 'business/06-members-refused');
 
   await pressButton(page, 'Save and close');
   await expectText(page, 'Continue filing');
-  await capture(page, 'business/07-draft');
+  await captureScreen(page, 'business/07-draft');
 
   await pressButton(page, 'Discard filing');
-  await capture(page, 'business/17-discard');
+  await captureScreen(page, 'business/17-discard');
   await pressButton(page, 'Cancel');
 
   await pressButton(page, 'Continue filing');
   await pressButton(page, 'Add owner');
   await page.getByLabel('Member 3').fill('Zoë O’Neill-Núñez');
   await pressButton(page, 'Split evenly');
-  await capture(page, 'business/08-members-even');
+  await captureScreen(page, 'business/08-members-even');
 
   await pressButton(page, 'Continue');
   await page.getByRole('radio', { name: /My own agent/ }).click();
@@ -63,16 +63,16 @@ test('incorporate wizard', async ({ page }) => {
   await page.getByLabel('ZIP code').fill('97205');
   await pressButton(page, 'Continue');
   await expectText(page, 'Enter a ZIP code in Wyoming.');
-  await capture(page, 'business/09-agent');
+  await captureScreen(page, 'business/09-agent');
 
   await page.getByRole('radio', { name: /partner/ }).click();
   await pressButton(page, 'Continue');
   await expectText(page, 'Check and submit');
-  await capture(page, 'business/10-review');
+  await captureScreen(page, 'business/10-review');
 
   await pressButton(page, 'Submit filing');
   await expectText(page, 'Paidwick review');
-  await capture(page, 'business/11-submitted');
+  await captureScreen(page, 'business/11-submitted');
 });
 
 test('filing tracker', async ({ page }) => {
@@ -86,14 +86,14 @@ test('filing tracker', async ({ page }) => {
   await openApp(page, owner, '/business');
   await pressButton(page, /Vega LLC/);
   await expectText(page, 'This needs a correction');
-  await capture(page, 'business/12-rejected');
+  await captureScreen(page, 'business/12-rejected');
 
   await pressButton(page, 'Correct and resubmit');
   await pressButton(page, /^Name/);
   await page.getByLabel('Company name').fill(createCompanyName());
   await pressButton(page, 'Continue');
   await expectText(page, 'Check and submit');
-  await capture(page, 'business/13-correction');
+  await captureScreen(page, 'business/13-correction');
 
   await pressButton(page, 'Submit filing');
   await expectText(page, 'Filing submitted');
@@ -102,17 +102,17 @@ test('filing tracker', async ({ page }) => {
   await pressButton(page, 'Back');
   await pressButton(page, /Vega Studio/);
   await pressButton(page, 'Request EIN');
-  await capture(page, 'business/14-ein-request');
+  await captureScreen(page, 'business/14-ein-request');
 
   await pressButton(page, 'Send request to the IRS');
   await expectText(page, 'Waiting for the IRS');
   await postToDevConsole('/ein-decisions', { formationId });
   await pressButton(page, 'Back');
-  await capture(page, 'business/15-company');
+  await captureScreen(page, 'business/15-company');
 
   await pressButton(page, /Vega Studio/);
   await expectText(page, 'Copy EIN');
-  await capture(page, 'business/16-ein');
+  await captureScreen(page, 'business/16-ein');
 
   await pressButton(page, 'Use the company name');
   await expectText(page, 'New invoices will use your company name');
@@ -122,5 +122,5 @@ test('filings queue', async ({ page }) => {
   await submitFiling(await createOwner(), 'Harbor Trust Advisors LLC');
   await signInToConsole(page);
   await page.goto(`${API_URL}/staff/filings`);
-  await capture(page, 'staff/07-filings', PAGE_SIZES);
+  await captureScreen(page, 'staff/07-filings', PAGE_SIZES);
 });

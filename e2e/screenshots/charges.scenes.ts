@@ -1,4 +1,4 @@
-import { capture } from '../support/capture';
+import { captureScreen } from '../support/capture';
 import { createClient, LONG_CLIENT_NAME, sendInvoice } from '../support/invoices';
 import { createOwner, postToDevConsole } from '../support/server';
 import { expectText, openApp, pressButton, test } from '../support/test';
@@ -23,7 +23,7 @@ test('payments tab, detail and refund', async ({ page }) => {
   const owner = await createOwner({ availableCents: 0 });
   await openApp(page, owner, '/payments');
   await expectText(page, 'Take your first payment');
-  await capture(page, 'charges/01-empty');
+  await captureScreen(page, 'charges/01-empty');
 
   const disputed = await createChargedClient(owner, 'Fern & Field', {
     amountCents: 18_000,
@@ -46,28 +46,28 @@ test('payments tab, detail and refund', async ({ page }) => {
   await postToDevConsole('/invoice-payments', { invoiceId: invoice.id });
   await openApp(page, owner, '/payments');
   await expectText(page, 'VEGA STUDIO');
-  await capture(page, 'charges/02-tab');
+  await captureScreen(page, 'charges/02-tab');
 
   await pressButton(page, /Maison Lune/);
   await expectText(page, 'Exchange rate');
-  await capture(page, 'charges/03-detail');
+  await captureScreen(page, 'charges/03-detail');
 
   await pressButton(page, 'Refund');
   await page.getByLabel('Refund amount').fill('75.50');
-  await capture(page, 'charges/04-refund');
+  await captureScreen(page, 'charges/04-refund');
   await pressButton(page, 'Review refund');
-  await capture(page, 'charges/05-refund-review');
+  await captureScreen(page, 'charges/05-refund-review');
   await pressButton(page, 'Refund €75.50');
   await expectText(page, 'Refund sent');
-  await capture(page, 'charges/06-refund-done');
+  await captureScreen(page, 'charges/06-refund-done');
   await pressButton(page, 'Done');
   await expectText(page, 'Part refunded');
-  await capture(page, 'charges/07-detail-refunded');
+  await captureScreen(page, 'charges/07-detail-refunded');
 
   await pressButton(page, 'Back');
   await pressButton(page, /Oak Street Dental/);
   await expectText(page, 'The card was declined.');
-  await capture(page, 'charges/08-detail-failed');
+  await captureScreen(page, 'charges/08-detail-failed');
 
   const respondBy = new Date(Date.parse(disputed.createdAt) + 6 * 86_400_000).toISOString();
   await postToDevConsole('/disputes', { chargeId: disputed.id, respondBy });
@@ -78,10 +78,10 @@ test('payments tab, detail and refund', async ({ page }) => {
   });
   await openApp(page, owner, '/payments');
   await expectText(page, 'Waiting on clients');
-  await capture(page, 'charges/09-tab-dispute');
+  await captureScreen(page, 'charges/09-tab-dispute');
   await page.context().setOffline(true);
   await expectText(page, "You're offline");
-  await capture(page, 'charges/10-tab-offline');
+  await captureScreen(page, 'charges/10-tab-offline');
 });
 
 test('charge by saved card, plan and link', async ({ page }) => {
@@ -91,23 +91,23 @@ test('charge by saved card, plan and link', async ({ page }) => {
   await openApp(page, owner, '/payments');
   await pressButton(page, 'New charge');
   await pressButton(page, 'Review charge');
-  await capture(page, 'charges/11-form-invalid');
+  await captureScreen(page, 'charges/11-form-invalid');
 
   await pressButton(page, /Choose a client/);
   await pressButton(page, /Kite Bakery/);
   await page.getByLabel('Amount', { exact: true }).fill('450');
   await page.getByLabel('Description').fill('Menu photography');
-  await capture(page, 'charges/12-form');
+  await captureScreen(page, 'charges/12-form');
   await reviewCharge(page, '450');
-  await capture(page, 'charges/13-review');
+  await captureScreen(page, 'charges/13-review');
 
   await postToDevConsole('/faults', { call: 'cardProcessor.createCharge', mode: 'decline' });
   await pressButton(page, 'Charge $450.00');
   await expectText(page, 'Nothing was charged');
-  await capture(page, 'charges/14-review-declined');
+  await captureScreen(page, 'charges/14-review-declined');
   await pressButton(page, 'Charge $450.00');
   await expectText(page, 'Kite Bakery paid');
-  await capture(page, 'charges/15-receipt');
+  await captureScreen(page, 'charges/15-receipt');
 
   await openApp(page, owner, `/charges/new?clientId=${client.id}`);
   await expectText(page, 'Kite Bakery');
@@ -115,7 +115,7 @@ test('charge by saved card, plan and link', async ({ page }) => {
   await reviewCharge(page, '1200');
   await pressButton(page, /start plan/);
   await expectText(page, 'Plan started');
-  await capture(page, 'charges/16-plan-started');
+  await captureScreen(page, 'charges/16-plan-started');
 
   await openApp(page, owner, `/charges/new?clientId=${client.id}`);
   await expectText(page, 'Kite Bakery');
@@ -123,13 +123,13 @@ test('charge by saved card, plan and link', async ({ page }) => {
   await chooseOption(page, /Email a payment link/);
   await pressButton(page, /Email link/);
   await expectText(page, 'Waiting for Kite Bakery');
-  await capture(page, 'charges/17-link');
+  await captureScreen(page, 'charges/17-link');
   await pressButton(page, 'Cancel link');
-  await capture(page, 'charges/18-link-cancel');
+  await captureScreen(page, 'charges/18-link-cancel');
 
   await openApp(page, owner, `/charges/save-method?clientId=${client.id}`);
   await expectText(page, 'Kite Bakery');
-  await capture(page, 'charges/19-save-method');
+  await captureScreen(page, 'charges/19-save-method');
 });
 
 test('charge by reader', async ({ page }) => {
@@ -141,13 +141,13 @@ test('charge by reader', async ({ page }) => {
   await chooseOption(page, /Card reader/);
   await pressButton(page, /by reader/);
   await expectText(page, 'Battery 86%');
-  await capture(page, 'charges/20-reader-pairing');
+  await captureScreen(page, 'charges/20-reader-pairing');
 
   await pressButton(page, /declined card/);
   await expectText(page, 'Swipe or insert the card');
-  await capture(page, 'charges/21-reader-waiting');
+  await captureScreen(page, 'charges/21-reader-waiting');
   await expectText(page, 'The card was declined.');
-  await capture(page, 'charges/22-reader-declined');
+  await captureScreen(page, 'charges/22-reader-declined');
 
   await pressButton(page, 'Disconnect reader');
   await pressButton(page, /swiped card/);
@@ -165,7 +165,7 @@ test('a large charge whose answer is lost', async ({ page }) => {
   await page.route('**/charges', (route) => route.abort('timedout'));
   await pressButton(page, 'Charge $1,234,567.89');
   await expectText(page, /^Checking/);
-  await capture(page, 'charges/23-review-checking');
+  await captureScreen(page, 'charges/23-review-checking');
 
   await postToDevConsole('/faults', {
     call: 'cardProcessor.createCharge',
@@ -175,17 +175,17 @@ test('a large charge whose answer is lost', async ({ page }) => {
   await page.route('**/charges/*', (route) => route.abort('timedout'));
   await page.unroute('**/charges');
   await expectText(page, "It won't be charged twice.");
-  await capture(page, 'charges/24-result-checking');
+  await captureScreen(page, 'charges/24-result-checking');
 
   await page.unrouteAll();
   await expectText(page, `${LONG_CLIENT_NAME} paid`);
-  await capture(page, 'charges/25-long-receipt');
+  await captureScreen(page, 'charges/25-long-receipt');
 
   await pressButton(page, 'View payment');
   await expectText(page, 'Paid with');
-  await capture(page, 'charges/26-long-detail');
+  await captureScreen(page, 'charges/26-long-detail');
 
   await openApp(page, owner, '/payments');
   await expectText(page, 'VEGA STUDIO');
-  await capture(page, 'charges/27-long-tab');
+  await captureScreen(page, 'charges/27-long-tab');
 });

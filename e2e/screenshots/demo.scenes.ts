@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { capture, PAGE_SIZES } from '../support/capture';
+import { captureScreen, PAGE_SIZES } from '../support/capture';
 import { signInToConsole } from '../support/protection';
 import { signIn } from '../support/server';
 import { expectText, openApp, pressButton, test } from '../support/test';
@@ -18,7 +18,7 @@ async function openTab(page: Page, name: string): Promise<void> {
 async function captureWithText(page: Page, name: string, text: string | RegExp): Promise<void> {
   await expectText(page, text);
   await page.waitForLoadState('networkidle');
-  await capture(page, `demo/${name}`);
+  await captureScreen(page, `demo/${name}`);
 }
 
 test('tabs', async ({ page }) => {
@@ -82,7 +82,7 @@ test('lists', async ({ page }) => {
 
 test('staff queues', async ({ page }) => {
   await signInToConsole(page);
-  await capture(page, 'demo/20-staff-protection-requests', PAGE_SIZES);
+  await captureScreen(page, 'demo/20-staff-protection-requests', PAGE_SIZES);
   const queues = [
     ['21-staff-funded-invoices', /Funded invoices/],
     ['22-staff-filings', /Filings/i],
@@ -90,6 +90,6 @@ test('staff queues', async ({ page }) => {
   ] as const;
   for (const [name, linkName] of queues) {
     await page.getByRole('navigation').getByRole('link', { name: linkName }).click();
-    await capture(page, `demo/${name}`, PAGE_SIZES);
+    await captureScreen(page, `demo/${name}`, PAGE_SIZES);
   }
 });

@@ -1,5 +1,5 @@
 import type { Page, Route } from '@playwright/test';
-import { capture } from '../support/capture';
+import { captureScreen } from '../support/capture';
 import { chooseEvidence, createDispute } from '../support/disputes';
 import { createOwner, postToDevConsole } from '../support/server';
 import { expectText, openApp, pressButton, test } from '../support/test';
@@ -15,7 +15,7 @@ test('responding to a dispute', async ({ page }) => {
   const dispute = await createDispute(owner);
   await openApp(page, owner, `/disputes/${dispute.id}`);
   await expectText(page, 'Work not received');
-  await capture(page, 'disputes/01-open');
+  await captureScreen(page, 'disputes/01-open');
 
   const image = await page.screenshot();
   await chooseEvidence(page, {
@@ -26,36 +26,36 @@ test('responding to a dispute', async ({ page }) => {
   const heldUpload = new Promise<Route>((resolve) => void page.route('**/evidence', resolve));
   await chooseEvidence(page, { 'Delivery email.png': image });
   await scrollToHeading(page, 'Evidence');
-  await capture(page, 'disputes/02-uploading');
+  await captureScreen(page, 'disputes/02-uploading');
 
   await (await heldUpload).continue();
   await pressButton(page, 'Dismiss Notes.png');
   await pressButton(page, 'Open Delivery email.png');
-  await capture(page, 'disputes/03-image');
+  await captureScreen(page, 'disputes/03-image');
 
   await pressButton(page, 'Close');
   await page
     .getByLabel('Your statement')
     .fill('I emailed the finished menu on January 4, and Kite Bakery approved it the same day.');
   await scrollToHeading(page, 'Timeline');
-  await capture(page, 'disputes/04-timeline');
+  await captureScreen(page, 'disputes/04-timeline');
 
   await pressButton(page, 'Accept the dispute');
-  await capture(page, 'disputes/05-accept');
+  await captureScreen(page, 'disputes/05-accept');
 
   await pressButton(page, 'Cancel');
   await pressButton(page, 'Submit evidence');
-  await capture(page, 'disputes/06-submit');
+  await captureScreen(page, 'disputes/06-submit');
 
   await pressButton(page, 'Submit now');
   await page.getByText('Kite Bakery disputed').scrollIntoViewIfNeeded();
   await expectText(page, 'In review');
-  await capture(page, 'disputes/07-in-review');
+  await captureScreen(page, 'disputes/07-in-review');
 
   await postToDevConsole('/dispute-decisions', { disputeId: dispute.id, outcome: 'won' });
   await openApp(page, owner, `/disputes/${dispute.id}`);
   await expectText(page, 'You won');
-  await capture(page, 'disputes/08-won');
+  await captureScreen(page, 'disputes/08-won');
 });
 
 test('a dispute past its deadline, and one offline', async ({ page }) => {
@@ -64,17 +64,17 @@ test('a dispute past its deadline, and one offline', async ({ page }) => {
   await createDispute(owner, { dueDayCount: 0.9, reason: 'fraudulent' });
   await openApp(page, owner, `/disputes/${expiredDispute.id}`);
   await expectText(page, 'Evidence is locked');
-  await capture(page, 'disputes/09-locked');
+  await captureScreen(page, 'disputes/09-locked');
 
   await openApp(page, owner, '/payments');
   await expectText(page, 'Open disputes');
-  await capture(page, 'disputes/10-open-disputes');
+  await captureScreen(page, 'disputes/10-open-disputes');
 
   await pressButton(page, /hours left/);
   await expectText(page, 'Payment not authorized');
   await page.context().setOffline(true);
   await expectText(page, "You're offline");
-  await capture(page, 'disputes/11-offline');
+  await captureScreen(page, 'disputes/11-offline');
 });
 
 test('accepting a dispute reopens its invoice', async ({ page }) => {
@@ -85,13 +85,13 @@ test('accepting a dispute reopens its invoice', async ({ page }) => {
   await pressButton(page, 'Accept and close');
   await expectText(page, 'Accepted');
   await page.getByText('Kite Bakery disputed').scrollIntoViewIfNeeded();
-  await capture(page, 'disputes/12-accepted');
+  await captureScreen(page, 'disputes/12-accepted');
 
   await pressButton(page, /Original payment/);
   await expectText(page, 'Paid with');
-  await capture(page, 'disputes/13-payment');
+  await captureScreen(page, 'disputes/13-payment');
 
   await pressButton(page, /Invoice INV-0001/);
   await expectText(page, 'Dispute lost');
-  await capture(page, 'disputes/14-reopened-invoice');
+  await captureScreen(page, 'disputes/14-reopened-invoice');
 });

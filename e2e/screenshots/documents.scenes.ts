@@ -1,7 +1,7 @@
 import { execFileSync } from 'node:child_process';
 import { mkdirSync } from 'node:fs';
 import moment from 'moment';
-import { capture, PAGE_SIZES } from '../support/capture';
+import { captureScreen, PAGE_SIZES } from '../support/capture';
 import { API_URL } from '../support/environment';
 import {
   createEmailAddress,
@@ -30,7 +30,7 @@ test('e-mails', async ({ page }) => {
   async function captureLatestMail(to: string, name: string): Promise<void> {
     const [mail] = await listMail(to);
     await page.setContent(mail.html);
-    await capture(page, `documents/${name}`, PAGE_SIZES);
+    await captureScreen(page, `documents/${name}`, PAGE_SIZES);
   }
 
   const newUser = await signIn(createEmailAddress('nora'));

@@ -1,4 +1,4 @@
-import { capture } from '../support/capture';
+import { captureScreen } from '../support/capture';
 import { fillLine } from '../support/invoice-editor';
 import { createClient, createDraft, LONG_CLIENT_NAME } from '../support/invoices';
 import { createOwner, createOwnerWithoutAccount } from '../support/server';
@@ -16,51 +16,51 @@ test('writing and sending an invoice', async ({ page }) => {
   for (const client of CLIENTS) await owner.api.post('/clients', client);
   await openApp(page, owner, '/invoices/new');
   await expectText(page, 'Choose a client');
-  await capture(page, 'editor/01-new');
+  await captureScreen(page, 'editor/01-new');
 
   await pressButton(page, /Choose a client/);
   await expectText(page, 'Northwind Films');
-  await capture(page, 'editor/02-client-picker');
+  await captureScreen(page, 'editor/02-client-picker');
 
   await pressButton(page, /Maison Lune/);
   await page.getByLabel('Quantity').fill('0');
   await pressButton(page, 'Send');
   await expectText(page, 'Describe this item.');
-  await capture(page, 'editor/03-invalid');
+  await captureScreen(page, 'editor/03-invalid');
 
   await fillLine(page, 'Brand identity', '1', '3800');
   await pressButton(page, 'Add item');
   await fillLine(page, 'Workshops', '7.5', '150');
-  await capture(page, 'editor/04-items');
+  await captureScreen(page, 'editor/04-items');
 
   await pressButton(page, 'Add discount');
   await page.getByLabel('Discount', { exact: true }).fill('125');
   await pressButton(page, 'Add tax');
   await page.getByLabel('Tax rate').fill('8.875');
   await page.getByText('Subtotal').scrollIntoViewIfNeeded();
-  await capture(page, 'editor/05-discount-and-tax');
+  await captureScreen(page, 'editor/05-discount-and-tax');
 
   await pressButton(page, /^Currency/);
-  await capture(page, 'editor/06-currency');
+  await captureScreen(page, 'editor/06-currency');
 
   await pressButton(page, /Euro/);
   await page.getByRole('combobox', { name: 'Repeat' }).selectOption('monthly');
   await page.getByRole('switch', { name: 'Protect this invoice' }).click();
   await page.getByLabel('Notes').fill('Thank you, it was a pleasure.');
   await expectText(page, /^about \$/);
-  await capture(page, 'editor/07-terms');
+  await captureScreen(page, 'editor/07-terms');
 
   await pressButton(page, 'Send');
   await expectText(page, 'Send to Maison Lune?');
-  await capture(page, 'editor/08-send');
+  await captureScreen(page, 'editor/08-send');
 
   await pressButton(page, /^Send .+ invoice$/);
   await expectText(page, 'Fund now');
-  await capture(page, 'editor/16-foreign-offer');
+  await captureScreen(page, 'editor/16-foreign-offer');
 
   await pressButton(page, 'Not now');
   await expectText(page, 'Maison Lune owes');
-  await capture(page, 'editor/17-sent');
+  await captureScreen(page, 'editor/17-sent');
 });
 
 test('a first client and an offline draft', async ({ page }) => {
@@ -70,19 +70,19 @@ test('a first client and an offline draft', async ({ page }) => {
   await pressButton(page, /Choose a client/);
   await page.getByLabel('Name', { exact: true }).fill('Kite Bakery');
   await page.getByLabel('Email').fill('sam@kite.example');
-  await capture(page, 'editor/09-new-client');
+  await captureScreen(page, 'editor/09-new-client');
 
   await page.context().setOffline(true);
   await pressButton(page, 'Add client');
   await fillLine(page, 'Menu design', '2', '150');
   await expectText(page, 'Your draft is saved on this phone');
-  await capture(page, 'editor/10-offline');
+  await captureScreen(page, 'editor/10-offline');
 
   await pressButton(page, 'Close');
   await expectText(page, 'Draft saved');
   await page.getByRole('radio', { name: /^Draft/ }).click();
   await expectText(page, 'On this phone');
-  await capture(page, 'editor/11-local-draft');
+  await captureScreen(page, 'editor/11-local-draft');
 
   await page.context().setOffline(false);
   await expect.poll(async () => (await owner.api.get('/invoices')).items).toHaveLength(1);
@@ -93,16 +93,16 @@ test('a saved draft without an account', async ({ page }) => {
   const draft = await createDraft(owner, await owner.api.post('/clients', CLIENTS[1]));
   await openApp(page, owner, `/invoices/${draft.id}/edit`);
   await expectText(page, 'Print proofs');
-  await capture(page, 'editor/12-saved-draft');
+  await captureScreen(page, 'editor/12-saved-draft');
 
   await pressButton(page, 'Send');
   await pressButton(page, /^Send .+ invoice$/);
   await expectText(page, 'Where should the money go?');
-  await capture(page, 'editor/13-account-required');
+  await captureScreen(page, 'editor/13-account-required');
 
   await pressButton(page, 'Close');
   await pressButton(page, 'Delete draft');
-  await capture(page, 'editor/14-delete');
+  await captureScreen(page, 'editor/14-delete');
 });
 
 test('long names and large amounts', async ({ page }) => {
@@ -119,5 +119,5 @@ test('long names and large amounts', async ({ page }) => {
   const draft = await createDraft(owner, client, { items, currency: 'CHF', poNumber: 'PO-2291' });
   await openApp(page, owner, `/invoices/${draft.id}/edit`);
   await expectText(page, /^about \$/);
-  await capture(page, 'editor/15-long-values');
+  await captureScreen(page, 'editor/15-long-values');
 });

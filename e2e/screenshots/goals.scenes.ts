@@ -1,5 +1,5 @@
 import { addPayee } from '../support/bills';
-import { capture } from '../support/capture';
+import { captureScreen } from '../support/capture';
 import { createGoal, MONTHLY_GOAL, TAX_GOAL } from '../support/goals';
 import { editResponse } from '../support/responses';
 import { createOwner, createOwnerWithoutAccount, postToDevConsole } from '../support/server';
@@ -8,20 +8,20 @@ import { expectText, openApp, pressButton, test } from '../support/test';
 test('a first goal', async ({ page }) => {
   await openApp(page, await createOwner(), '/goals');
   await expectText(page, 'Set money aside for taxes');
-  await capture(page, 'goals/01-empty');
+  await captureScreen(page, 'goals/01-empty');
 
   await pressButton(page, 'Start a tax goal');
   await page.getByLabel('Percent to set aside').fill('60');
   await pressButton(page, 'Create goal');
-  await capture(page, 'goals/02-editor-refused');
+  await captureScreen(page, 'goals/02-editor-refused');
 
   await page.getByLabel('Percent to set aside').fill('25');
   await page.getByLabel('Target').fill('5000');
-  await capture(page, 'goals/03-editor');
+  await captureScreen(page, 'goals/03-editor');
 
   await pressButton(page, 'Create goal');
   await expectText(page, 'Set aside in total');
-  await capture(page, 'goals/04-created');
+  await captureScreen(page, 'goals/04-created');
 });
 
 test('goals in use', async ({ page }) => {
@@ -39,29 +39,29 @@ test('goals in use', async ({ page }) => {
   }
   await openApp(page, owner, '/goals');
   await expectText(page, 'New laptop');
-  await capture(page, 'goals/05-list');
+  await captureScreen(page, 'goals/05-list');
 
   await pressButton(page, /Taxes/);
   await expectText(page, '25% of deposit');
-  await capture(page, 'goals/06-detail');
+  await captureScreen(page, 'goals/06-detail');
 
   await pressButton(page, 'Withdraw');
   await page.getByLabel('Amount').fill('4000');
   await pressButton(page, 'Review');
   await expectText(page, 'This goal holds $3,880.00.');
-  await capture(page, 'goals/07-withdraw-refused');
+  await captureScreen(page, 'goals/07-withdraw-refused');
 
   await page.getByLabel('Amount').fill('400');
   await pressButton(page, 'Review');
-  await capture(page, 'goals/08-review');
+  await captureScreen(page, 'goals/08-review');
 
   await pressButton(page, 'Withdraw $400.00');
   await expectText(page, 'Ready to spend');
-  await capture(page, 'goals/09-receipt');
+  await captureScreen(page, 'goals/09-receipt');
 
   await pressButton(page, 'Done');
   await pressButton(page, 'Delete');
-  await capture(page, 'goals/10-delete');
+  await captureScreen(page, 'goals/10-delete');
 
   await pressButton(page, 'Delete goal');
   await expectText(page, 'Set aside in total');
@@ -69,13 +69,13 @@ test('goals in use', async ({ page }) => {
   await expectText(page, 'Added by you');
   await page.context().setOffline(true);
   await expectText(page, "You're offline");
-  await capture(page, 'goals/11-offline');
+  await captureScreen(page, 'goals/11-offline');
 });
 
 test('goals without a Paidwick account', async ({ page }) => {
   await openApp(page, await createOwnerWithoutAccount(), '/goals');
   await expectText(page, 'Goals need a Paidwick account');
-  await capture(page, 'goals/12-needs-account');
+  await captureScreen(page, 'goals/12-needs-account');
 });
 
 test('a skipped sweep', async ({ page }) => {
@@ -92,15 +92,15 @@ test('a skipped sweep', async ({ page }) => {
   );
   await openApp(page, owner, `/goals/${goal.id}`);
   await expectText(page, 'Skipped');
-  await capture(page, 'goals/14-skipped');
+  await captureScreen(page, 'goals/14-skipped');
 
   await pressButton(page, 'Edit');
-  await capture(page, 'goals/15-monthly-editor');
+  await captureScreen(page, 'goals/15-monthly-editor');
   await pressButton(page, 'Close');
 
   await pressButton(page, 'Add');
   await page.getByLabel('Amount').fill('50');
-  await capture(page, 'goals/16-add');
+  await captureScreen(page, 'goals/16-add');
 });
 
 test('paying estimated tax', async ({ page }) => {
@@ -110,25 +110,25 @@ test('paying estimated tax', async ({ page }) => {
   await openApp(page, owner, `/goals/${goal.id}`);
   await pressButton(page, 'Pay estimated tax');
   await expectText(page, 'Your payees');
-  await capture(page, 'goals/20-tax-office');
+  await captureScreen(page, 'goals/20-tax-office');
 
   await pressButton(page, /Account ··1040/);
   await page.getByLabel('Amount').fill('4000');
   await expectText(page, '$120.00 of this');
-  await capture(page, 'goals/21-tax-payment');
+  await captureScreen(page, 'goals/21-tax-payment');
 
   await pressButton(page, /From · /);
-  await capture(page, 'goals/22-tax-source');
+  await captureScreen(page, 'goals/22-tax-source');
   await pressButton(page, 'Close');
 
   await pressButton(page, 'Review payment');
-  await capture(page, 'goals/23-tax-review');
+  await captureScreen(page, 'goals/23-tax-review');
 
   await pressButton(page, 'Pay $4,000.00 now');
   await expectText(page, 'Payment sent');
-  await capture(page, 'goals/24-tax-receipt');
+  await captureScreen(page, 'goals/24-tax-receipt');
 
   await pressButton(page, 'Done');
   await expectText(page, '−$3,880.00');
-  await capture(page, 'goals/25-tax-paid');
+  await captureScreen(page, 'goals/25-tax-paid');
 });

@@ -1,5 +1,5 @@
 import { addPayee, payBill } from '../support/bills';
-import { capture } from '../support/capture';
+import { captureScreen } from '../support/capture';
 import { createGoal, MONTHLY_GOAL, TAX_GOAL } from '../support/goals';
 import { sendProtectableInvoice } from '../support/protection';
 import { editResponse, respondWithServerError, withholdResponse } from '../support/responses';
@@ -19,15 +19,15 @@ test('home of a working freelancer', async ({ page }) => {
 
   await openApp(page, owner);
   await expectText(page, 'Available to spend');
-  await capture(page, 'home/01-home');
+  await captureScreen(page, 'home/01-home');
 
   await page.context().setOffline(true);
   await expectText(page, "You're offline");
-  await capture(page, 'home/02-offline');
+  await captureScreen(page, 'home/02-offline');
 
   await page.context().setOffline(false);
   await page.getByRole('heading', { name: 'Accounts' }).scrollIntoViewIfNeeded();
-  await capture(page, 'home/03-scrolled');
+  await captureScreen(page, 'home/03-scrolled');
 });
 
 test('home with a dispute, millions and a long goal name', async ({ page }) => {
@@ -40,29 +40,29 @@ test('home with a dispute, millions and a long goal name', async ({ page }) => {
 
   await openApp(page, owner);
   await expectText(page, 'A client disputed');
-  await capture(page, 'home/04-dispute');
+  await captureScreen(page, 'home/04-dispute');
 
   await page.getByRole('heading', { name: 'Accounts' }).scrollIntoViewIfNeeded();
-  await capture(page, 'home/07-long-rows');
+  await captureScreen(page, 'home/07-long-rows');
 
   await pressButton(page, /Moved to Down payment.*Added by you/);
-  await capture(page, 'home/13-long-transaction');
+  await captureScreen(page, 'home/13-long-transaction');
 
   await pressButton(page, 'View goal');
   await expectText(page, '+$1,234,567.89');
-  await capture(page, 'goals/13-long-name');
+  await captureScreen(page, 'goals/13-long-name');
 });
 
 test('home of a new owner', async ({ page }) => {
   const owner = await createOwnerWithoutAccount();
   await openApp(page, owner);
   await expectText(page, 'Open or link an account');
-  await capture(page, 'home/05-empty');
+  await captureScreen(page, 'home/05-empty');
 
   await owner.api.post('/accounts');
   await page.reload();
   await expectText(page, 'Start saving');
-  await capture(page, 'home/06-new-account');
+  await captureScreen(page, 'home/06-new-account');
 });
 
 test('home of an owner with only a linked bank', async ({ page }) => {
@@ -73,19 +73,19 @@ test('home of an owner with only a linked bank', async ({ page }) => {
   await pressButton(await popup, 'Harbor Credit Union');
   await pressButton(page, 'Done');
   await expectText(page, 'In your linked banks');
-  await capture(page, 'home/08-linked-only');
+  await captureScreen(page, 'home/08-linked-only');
 });
 
 test('home while loading and after an error', async ({ page }) => {
   await withholdResponse(page, '/home');
   await openApp(page, await createOwner());
   await page.getByRole('progressbar', { name: 'Loading' }).waitFor();
-  await capture(page, 'home/09-loading');
+  await captureScreen(page, 'home/09-loading');
 
   await respondWithServerError(page, '/home');
   await page.reload();
   await expectText(page, 'Retry');
-  await capture(page, 'home/10-error');
+  await captureScreen(page, 'home/10-error');
 });
 
 test('home with a negative balance and a bank to reconnect', async ({ page }) => {
@@ -97,16 +97,16 @@ test('home with a negative balance and a bank to reconnect', async ({ page }) =>
   await postToDevConsole('/bank-disconnections', { accountId: owner.linkedAccountId });
   await openApp(page, owner);
   await expectText(page, 'You owe');
-  await capture(page, 'home/11-negative-and-reconnect');
+  await captureScreen(page, 'home/11-negative-and-reconnect');
 
   await pressButton(page, 'Add money');
   await expectText(page, 'To · Paidwick account');
-  await capture(page, 'banking/40-transfer-blocked');
+  await captureScreen(page, 'banking/40-transfer-blocked');
 });
 
 test('home with a frozen account', async ({ page }) => {
   await editResponse(page, '/home', ({ accounts }) => (accounts[0].status = 'frozen'));
   await openApp(page, await createOwner({ availableCents: 482_500 }));
   await expectText(page, 'Your account is frozen');
-  await capture(page, 'home/12-frozen');
+  await captureScreen(page, 'home/12-frozen');
 });

@@ -1,4 +1,4 @@
-import { capture } from '../support/capture';
+import { captureScreen } from '../support/capture';
 import { createClient, createDraft, LONG_CLIENT_NAME, sendInvoice } from '../support/invoices';
 import { createOwner, postToDevConsole } from '../support/server';
 import { expectText, openApp, pressButton, test } from '../support/test';
@@ -60,95 +60,95 @@ async function createOwnerWithInvoices() {
 test('empty invoices and clients', async ({ page }) => {
   await openApp(page, await createOwner(), '/invoices');
   await expectText(page, 'Create your first invoice');
-  await capture(page, 'invoices/01-empty');
+  await captureScreen(page, 'invoices/01-empty');
 
   await pressButton(page, 'More actions');
-  await capture(page, 'invoices/02-menu');
+  await captureScreen(page, 'invoices/02-menu');
 
   await pressButton(page, /^Clients/);
   await expectText(page, 'Add your first client');
-  await capture(page, 'invoices/03-clients-empty');
+  await captureScreen(page, 'invoices/03-clients-empty');
 });
 
 test('invoice list and detail', async ({ page }) => {
   await openApp(page, await createOwnerWithInvoices(), '/invoices');
   await expectText(page, 'Northwind Films');
-  await capture(page, 'invoices/04-list');
+  await captureScreen(page, 'invoices/04-list');
 
   await pressButton(page, /INV-0005/);
   await expectText(page, 'We pay you if they have not');
-  await capture(page, 'invoices/05-guaranteed');
+  await captureScreen(page, 'invoices/05-guaranteed');
 
   await pressButton(page, 'Remind');
-  await capture(page, 'invoices/06-remind');
+  await captureScreen(page, 'invoices/06-remind');
 
   await pressButton(page, 'Cancel');
   await pressButton(page, 'More actions');
-  await capture(page, 'invoices/07-detail-menu');
+  await captureScreen(page, 'invoices/07-detail-menu');
 
   await pressButton(page, /Void invoice/);
   await expectText(page, 'Void INV-0005?');
-  await capture(page, 'invoices/08-void');
+  await captureScreen(page, 'invoices/08-void');
 
   await pressButton(page, 'Void invoice');
   await expectText(page, 'Was billed to Alder House');
-  await capture(page, 'invoices/09-voided');
+  await captureScreen(page, 'invoices/09-voided');
 
   await pressButton(page, 'Back');
   await page.getByRole('radio', { name: /Overdue/ }).click();
   await expectText(page, 'INV-0002');
-  await capture(page, 'invoices/10-overdue-list');
+  await captureScreen(page, 'invoices/10-overdue-list');
 
   await pressButton(page, /INV-0002/);
   await expectText(page, 'Payment recorded');
-  await capture(page, 'invoices/11-overdue');
+  await captureScreen(page, 'invoices/11-overdue');
 
   await page.getByText('Repeats monthly').scrollIntoViewIfNeeded();
-  await capture(page, 'invoices/12-overdue-lines');
+  await captureScreen(page, 'invoices/12-overdue-lines');
 
   await pressButton(page, 'Back');
   await page.getByRole('radio', { name: /Paid/ }).click();
   await pressButton(page, /INV-0001/);
   await expectText(page, 'Alder House paid');
-  await capture(page, 'invoices/13-paid');
+  await captureScreen(page, 'invoices/13-paid');
 
   await pressButton(page, 'Duplicate');
-  await capture(page, 'invoices/14-duplicate');
+  await captureScreen(page, 'invoices/14-duplicate');
 
   await pressButton(page, 'Send copy for $2,400.00');
   await expectText(page, 'Alder House owes');
-  await capture(page, 'invoices/15-copy-sent');
+  await captureScreen(page, 'invoices/15-copy-sent');
 
   await pressButton(page, 'Back');
   await pressButton(page, 'Search invoices');
   await page.getByRole('searchbox').fill('alder');
   await page.waitForResponse(/query=alder/);
-  await capture(page, 'invoices/16-search');
+  await captureScreen(page, 'invoices/16-search');
 
   await pressButton(page, 'Back');
   await page.context().setOffline(true);
   await expectText(page, "You're offline");
-  await capture(page, 'invoices/17-offline');
+  await captureScreen(page, 'invoices/17-offline');
 });
 
 test('clients', async ({ page }) => {
   await openApp(page, await createOwnerWithInvoices(), '/clients');
   await expectText(page, 'Northwind Films');
-  await capture(page, 'invoices/18-clients');
+  await captureScreen(page, 'invoices/18-clients');
 
   await pressButton(page, /Alder House/);
   await expectText(page, 'INV-0001');
-  await capture(page, 'invoices/19-client');
+  await captureScreen(page, 'invoices/19-client');
 
   await pressButton(page, 'Remove client');
   await pressButton(page, 'Remove client');
   await expectText(page, 'still has an unpaid invoice');
-  await capture(page, 'invoices/20-remove-refused');
+  await captureScreen(page, 'invoices/20-remove-refused');
 
   await pressButton(page, 'Cancel');
   await pressButton(page, 'Edit');
   await expectText(page, 'Edit client');
-  await capture(page, 'invoices/21-client-edit');
+  await captureScreen(page, 'invoices/21-client-edit');
 });
 
 test('a bank payment that is processing', async ({ page }) => {
@@ -157,5 +157,5 @@ test('a bank payment that is processing', async ({ page }) => {
   await postToDevConsole('/invoice-payments', { invoiceId, fieldSet: 'us_bank' });
   await openApp(page, owner, `/invoices/${invoiceId}`);
   await expectText(page, 'A payment is on its way');
-  await capture(page, 'invoices/22-processing');
+  await captureScreen(page, 'invoices/22-processing');
 });

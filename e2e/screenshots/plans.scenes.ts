@@ -1,4 +1,4 @@
-import { capture, PAGE_SIZES } from '../support/capture';
+import { captureScreen, PAGE_SIZES } from '../support/capture';
 import { LONG_CLIENT_NAME } from '../support/invoices';
 import { enterCard } from '../support/pay-page';
 import { createPlan, readCancelLink } from '../support/plans';
@@ -9,7 +9,7 @@ test('plans', async ({ page }) => {
   const owner = await createOwner();
   await openApp(page, owner, '/plans');
   await expectText(page, 'Bill a retainer automatically');
-  await capture(page, 'plans/01-empty');
+  await captureScreen(page, 'plans/01-empty');
 
   await createPlan(owner, {
     name: LONG_CLIENT_NAME,
@@ -25,11 +25,11 @@ test('plans', async ({ page }) => {
   await createPlan(owner, { name: 'Alder House', description: 'Design retainer' });
   await openApp(page, owner, '/plans');
   await expectText(page, 'Alder House');
-  await capture(page, 'plans/02-list');
+  await captureScreen(page, 'plans/02-list');
 
   await pressButton(page, /Maison Lune/);
   await expectText(page, 'The last payment was declined');
-  await capture(page, 'plans/03-retrying');
+  await captureScreen(page, 'plans/03-retrying');
 
   await pressButton(page, 'Ask for another way to pay');
   const hostedPageOpening = page.waitForEvent('popup');
@@ -40,19 +40,19 @@ test('plans', async ({ page }) => {
   await pressButton(hostedPage, 'Save payment method');
   await expectText(page, 'Payment method saved');
   await hostedPage.close();
-  await capture(page, 'plans/07-method-saved');
+  await captureScreen(page, 'plans/07-method-saved');
 
   await pressButton(page, 'Done');
   await expectText(page, 'Visa ··4242');
   await pressButton(page, 'Back');
   await pressButton(page, /Alder House/);
   await expectText(page, 'Design retainer');
-  await capture(page, 'plans/04-active');
+  await captureScreen(page, 'plans/04-active');
 
   await pressButton(page, 'Deactivate plan');
   await pressButton(page, 'Deactivate');
   await pressButton(page, 'Reactivate plan');
-  await capture(page, 'plans/05-reactivate');
+  await captureScreen(page, 'plans/05-reactivate');
 });
 
 test("the client's cancel page", async ({ page }) => {
@@ -61,5 +61,5 @@ test("the client's cancel page", async ({ page }) => {
     description: 'Design retainer',
   });
   await page.goto(await readCancelLink(plan));
-  await capture(page, 'plans/06-cancel-page', PAGE_SIZES);
+  await captureScreen(page, 'plans/06-cancel-page', PAGE_SIZES);
 });

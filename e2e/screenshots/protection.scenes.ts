@@ -1,4 +1,4 @@
-import { capture, PAGE_SIZES } from '../support/capture';
+import { captureScreen, PAGE_SIZES } from '../support/capture';
 import {
   createApprovedProtection,
   createLongOverdueFunding,
@@ -14,30 +14,30 @@ test('requesting protection', async ({ page }) => {
   const invoice = await sendProtectableInvoice(owner, 'Northwind Films');
   await openApp(page, owner, `/invoices/${invoice.id}`);
   await page.getByText('Get $3,880.00 now').scrollIntoViewIfNeeded();
-  await capture(page, 'protection/01-invitation');
+  await captureScreen(page, 'protection/01-invitation');
 
   await pressButton(page, /Protect this invoice/);
   await expectText(page, 'Fund now');
-  await capture(page, 'protection/02-offer');
+  await captureScreen(page, 'protection/02-offer');
 
   await page.getByRole('radio', { name: /30-day guarantee/ }).click();
   await page.context().setOffline(true);
   await expectText(page, 'Last updated');
-  await capture(page, 'protection/03-offer-offline');
+  await captureScreen(page, 'protection/03-offer-offline');
 
   await page.context().setOffline(false);
   await pressButton(page, 'Request the guarantee');
   await expectText(page, 'Request sent');
-  await capture(page, 'protection/04-requested');
+  await captureScreen(page, 'protection/04-requested');
 
   await pressButton(page, 'Done');
   await page.getByText('You receive').scrollIntoViewIfNeeded();
-  await capture(page, 'protection/05-in-review');
+  await captureScreen(page, 'protection/05-in-review');
 
   const lateInvoice = await sendProtectableInvoice(owner, 'Alder House', 120);
   await openApp(page, owner, `/invoices/${lateInvoice.id}/protect`);
   await expectText(page, 'due within 90 days');
-  await capture(page, 'protection/06-not-eligible');
+  await captureScreen(page, 'protection/06-not-eligible');
 });
 
 test('recording a payment on a funded invoice', async ({ page }) => {
@@ -45,45 +45,45 @@ test('recording a payment on a funded invoice', async ({ page }) => {
   const { invoiceId } = await createApprovedProtection(owner, 'Northwind Films');
   await openApp(page, owner, `/invoices/${invoiceId}`);
   await page.getByText('You received').scrollIntoViewIfNeeded();
-  await capture(page, 'protection/07-funded');
+  await captureScreen(page, 'protection/07-funded');
 
   await pressButton(page, 'Record a payment');
   await page.getByLabel('Note').fill('Check 2041');
-  await capture(page, 'protection/08-record-payment');
+  await captureScreen(page, 'protection/08-record-payment');
 
   await page.getByLabel('Amount received').click();
   await page.getByLabel('Amount received').fill('4500');
   await pressButton(page, 'Record payment');
   await expectText(page, "That's more than");
-  await capture(page, 'protection/09-record-refused');
+  await captureScreen(page, 'protection/09-record-refused');
 
   await page.getByLabel('Amount received').click();
   await page.getByLabel('Amount received').fill('4,000');
   await pressButton(page, 'Record payment');
   await expectText(page, 'Your balance will go below zero');
-  await capture(page, 'protection/10-confirm-debit');
+  await captureScreen(page, 'protection/10-confirm-debit');
 
   await pressButton(page, 'Record and pay $4,000.00');
   await expectText(page, 'is paid in full');
-  await capture(page, 'protection/11-recorded');
+  await captureScreen(page, 'protection/11-recorded');
 
   await pressButton(page, 'Done');
   await page.getByRole('button', { name: /Check 2041/ }).scrollIntoViewIfNeeded();
-  await capture(page, 'protection/12-payments');
+  await captureScreen(page, 'protection/12-payments');
 
   await pressButton(page, /Check 2041/);
-  await capture(page, 'protection/13-undo');
+  await captureScreen(page, 'protection/13-undo');
 
   await pressButton(page, 'Undo payment');
   await expectText(page, "You've been paid");
-  await capture(page, 'protection/14-undone');
+  await captureScreen(page, 'protection/14-undone');
 });
 
 test('credit profile', async ({ page }) => {
   const owner = await createOwner();
   await openApp(page, owner, '/credit-profile');
   await expectText(page, 'Working toward');
-  await capture(page, 'protection/15-new-credit-profile');
+  await captureScreen(page, 'protection/15-new-credit-profile');
 
   for (const clientName of ['Alder', 'Kite', 'Lune', 'Northwind', 'Quarry', 'Harbor']) {
     const { invoiceId } = await createApprovedProtection(owner, clientName);
@@ -91,7 +91,7 @@ test('credit profile', async ({ page }) => {
   }
   await openApp(page, owner, '/credit-profile');
   await expectText(page, 'Milestone reached');
-  await capture(page, 'protection/16-credit-profile');
+  await captureScreen(page, 'protection/16-credit-profile');
 });
 
 test('a declined request', async ({ page }) => {
@@ -105,7 +105,7 @@ test('a declined request', async ({ page }) => {
 
   await openApp(page, owner, `/invoices/${invoiceId}`);
   await page.getByText('Ask again').scrollIntoViewIfNeeded();
-  await capture(page, 'protection/17-declined');
+  await captureScreen(page, 'protection/17-declined');
 });
 
 test('a write-off, and a late payment that recovers it', async ({ page }) => {
@@ -114,19 +114,19 @@ test('a write-off, and a late payment that recovers it', async ({ page }) => {
   await page.getByRole('link', { name: 'Funded invoices' }).click();
   const card = page.getByRole('article').filter({ hasText: 'Ember Records' });
   await card.getByLabel('Reason').fill('The client has closed.');
-  await capture(page, 'staff/11-write-off', PAGE_SIZES);
+  await captureScreen(page, 'staff/11-write-off', PAGE_SIZES);
   await card.getByRole('button', { name: 'Write off' }).click();
   await page.getByRole('status').waitFor();
 
   await openApp(page, await signIn(ownerEmail), `/invoices/${invoiceId}`);
   await page.getByText('Yours to keep').scrollIntoViewIfNeeded();
-  await capture(page, 'protection/18-written-off');
+  await captureScreen(page, 'protection/18-written-off');
 
   await postToDevConsole('/invoice-payments', { invoiceId });
   await expectText(page, 'Funded and repaid');
-  await capture(page, 'protection/19-recovered');
+  await captureScreen(page, 'protection/19-recovered');
 
   await pressButton(page, /Paid online/);
   await expectText(page, 'Repaid your funding');
-  await capture(page, 'protection/20-recovered-payment');
+  await captureScreen(page, 'protection/20-recovered-payment');
 });

@@ -24,7 +24,7 @@ async function fitViewportToPage(page: Page, width: number): Promise<void> {
 }
 
 /** Saves `screenshots/<name>.<width>.<scheme>.png` in dark and light, at each size. */
-export async function capture(page: Page, name: string, sizes = PHONE_SIZES): Promise<void> {
+export async function captureScreen(page: Page, name: string, sizes = PHONE_SIZES): Promise<void> {
   expect
     .soft(await page.locator('body').innerText(), `raw value on ${name}`)
     .not.toMatch(RAW_VALUE_PATTERN);

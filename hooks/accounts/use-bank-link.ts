@@ -1,6 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { getProblem } from '@/lib/api/errors';
-import { completeBankLink, startBankLink, type Account } from '@/lib/api/generated';
+import type { Account } from '@/lib/api/generated';
+import { completeBankLink, startBankLink } from '@/lib/api/generated/sdk.gen';
 import { useDeviceServices } from '@/lib/device/services';
 
 /**

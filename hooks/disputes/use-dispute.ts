@@ -1,9 +1,6 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 import type { Dispute } from '@/lib/api/generated';
-import {
-  getDisputeOptions,
-  getDisputeQueryKey,
-} from '@/lib/api/generated/@tanstack/react-query.gen';
+import { getDisputeOptions } from '@/lib/api/generated/@tanstack/react-query.gen';
 
 const TRANSITION_POLL_MS = 3_000;
 
@@ -20,5 +17,5 @@ export function useDispute(id: string) {
 export function useCacheDispute(): (dispute: Dispute) => void {
   const queryClient = useQueryClient();
   return (dispute) =>
-    queryClient.setQueryData(getDisputeQueryKey({ path: { id: dispute.id } }), dispute);
+    queryClient.setQueryData(getDisputeOptions({ path: { id: dispute.id } }).queryKey, dispute);
 }

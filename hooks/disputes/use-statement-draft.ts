@@ -2,7 +2,8 @@ import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getErrorMessage } from '@/lib/api/errors';
-import { saveDisputeStatement, type Dispute } from '@/lib/api/generated';
+import type { Dispute } from '@/lib/api/generated';
+import { saveDisputeStatement } from '@/lib/api/generated/sdk.gen';
 import { LIMITS } from '@/shared/limits';
 import { useCacheDispute } from './use-dispute';
 

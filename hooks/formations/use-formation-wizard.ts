@@ -7,12 +7,8 @@ import { useTranslation } from 'react-i18next';
 import { showRequestError, useAppForm } from '@/hooks/use-app-form';
 import { useCurrentUser } from '@/hooks/use-current-user';
 import { getProblem } from '@/lib/api/errors';
-import {
-  createFormation,
-  submitFormation,
-  updateFormation,
-  type Formation,
-} from '@/lib/api/generated';
+import type { Formation } from '@/lib/api/generated';
+import { createFormation, submitFormation, updateFormation } from '@/lib/api/generated/sdk.gen';
 import {
   buildFormationInput,
   buildNewValues,

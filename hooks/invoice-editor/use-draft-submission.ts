@@ -5,7 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { showRequestError } from '@/hooks/use-app-form';
 import { getProblem } from '@/lib/api/errors';
-import { getInvoiceHtml, type Invoice } from '@/lib/api/generated';
+import type { Invoice } from '@/lib/api/generated';
+import { getInvoiceHtml } from '@/lib/api/generated/sdk.gen';
 import { useDeviceServices } from '@/lib/device/services';
 import {
   calculateDraftTotals,

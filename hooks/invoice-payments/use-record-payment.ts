@@ -4,13 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { showRequestError, useAppForm } from '@/hooks/use-app-form';
 import { useToday } from '@/hooks/use-current-user';
 import { useMoneyAction } from '@/hooks/use-money-action';
-import {
-  previewOutsidePayment,
-  type Invoice,
-  type OutsideMethod,
-  type OutsidePaymentInput,
-  type OutsidePaymentPreview,
+import type {
+  Invoice,
+  OutsideMethod,
+  OutsidePaymentInput,
+  OutsidePaymentPreview,
 } from '@/lib/api/generated';
+import { previewOutsidePayment } from '@/lib/api/generated/sdk.gen';
 import { readAmountCents } from '@/lib/validation';
 import { formatAmount, formatAmountInput } from '@/shared/amounts';
 

@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { useEffect, useEffectEvent, useRef } from 'react';
-import { registerPushToken } from '@/lib/api/generated';
+import { registerPushToken } from '@/lib/api/generated/sdk.gen';
 import { markNotificationReadMutation } from '@/lib/api/generated/@tanstack/react-query.gen';
 import { queryClient } from '@/lib/api/query-client';
 import { useDeviceServices } from '@/lib/device/services';

@@ -2,7 +2,7 @@ import axios, { isAxiosError, type InternalAxiosRequestConfig } from 'axios';
 import { useConnectionStore } from '@/lib/stores/connection';
 import { clearSession, saveSession, useSessionStore } from '@/lib/stores/session';
 import { getProblem, isNetworkFailure } from './errors';
-import { endSession, refreshSession } from './generated';
+import { endSession, refreshSession } from './generated/sdk.gen';
 import { client } from './generated/client.gen';
 
 const REQUEST_TIMEOUT_MS = 10_000;

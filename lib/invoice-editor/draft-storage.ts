@@ -1,12 +1,12 @@
 import { getProblem } from '@/lib/api/errors';
+import type { Invoice } from '@/lib/api/generated';
 import {
   createClient,
   createInvoice,
   deleteInvoice,
   updateInvoice,
-  type Invoice,
-} from '@/lib/api/generated';
-import { getInvoiceQueryKey } from '@/lib/api/generated/@tanstack/react-query.gen';
+} from '@/lib/api/generated/sdk.gen';
+import { getInvoiceOptions } from '@/lib/api/generated/@tanstack/react-query.gen';
 import { queryClient } from '@/lib/api/query-client';
 import { cacheInvoice } from '@/lib/invoices/cache';
 import {
@@ -24,7 +24,8 @@ import { isDraftBlank, type DraftValues } from './draft-values';
 export const DRAFT_MUTATION_SCOPE = { id: 'invoice-drafts' };
 
 function isDraftOnServer(id: string): boolean {
-  const isCached = queryClient.getQueryData(getInvoiceQueryKey({ path: { id } })) !== undefined;
+  const isCached =
+    queryClient.getQueryData(getInvoiceOptions({ path: { id } }).queryKey) !== undefined;
   return isCached || (findLocalDraft(id)?.isOnServer ?? false);
 }
 

@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
 import type { Session } from '@/lib/api/generated';
-import { getMeQueryKey } from '@/lib/api/generated/@tanstack/react-query.gen';
+import { getMeOptions } from '@/lib/api/generated/@tanstack/react-query.gen';
 import { queryClient } from '@/lib/api/query-client';
 import type { DeviceServices } from '@/lib/device/services';
 import { useLockStore } from './lock';
@@ -42,7 +42,7 @@ export async function saveSession({ accessToken, refreshToken, user }: Session):
   await useSessionStore
     .getState()
     .services?.secureStorage.setItem(TOKENS_KEY, JSON.stringify(tokens));
-  queryClient.setQueryData(getMeQueryKey(), user);
+  queryClient.setQueryData(getMeOptions().queryKey, user);
   useSessionStore.setState({ tokens });
 }
 

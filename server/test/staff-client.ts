@@ -13,7 +13,7 @@ export function createConsoleClient(server: TestServer) {
   }
 
   /** Posts a form and returns the page that results, whose text holds the notice. */
-  async function submit(path: string, fields: Record<string, string> = {}) {
+  async function submitForm(path: string, fields: Record<string, string> = {}) {
     const csrfToken = await getCsrfToken();
     const response = await agent
       .post(path)
@@ -23,12 +23,12 @@ export function createConsoleClient(server: TestServer) {
   }
 
   async function signIn(email: string) {
-    await submit('/staff/sign-in', { email });
+    await submitForm('/staff/sign-in', { email });
     const mail = (await server.listMail(email)).find(({ subject }) => /^\d{6} /.test(subject));
-    return submit('/staff/sign-in/code', { email, code: mail?.subject.slice(0, 6) ?? '' });
+    return submitForm('/staff/sign-in/code', { email, code: mail?.subject.slice(0, 6) ?? '' });
   }
 
-  return { agent, get, getCsrfToken, submit, signIn };
+  return { agent, get, getCsrfToken, submitForm, signIn };
 }
 
 /** Creates a staff user and signs them in to the console. */

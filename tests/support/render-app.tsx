@@ -3,7 +3,7 @@ import MockAdapter from 'axios-mock-adapter';
 import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
 import { AppState } from 'react-native';
 import { configureApi, httpClient } from '@/lib/api/client';
-import { getMeQueryKey } from '@/lib/api/generated/@tanstack/react-query.gen';
+import { getMeOptions } from '@/lib/api/generated/@tanstack/react-query.gen';
 import { queryClient } from '@/lib/api/query-client';
 import { DeviceServicesContext } from '@/lib/device/services';
 import { useConnectionStore } from '@/lib/stores/connection';
@@ -82,7 +82,7 @@ export async function renderApp(path = '/', { user = buildUser() } = {}) {
     const { accessToken, refreshToken } = buildSession();
     await AsyncStorage.setItem('signed-in', 'true');
     await services.secureStorage.setItem('tokens', JSON.stringify({ accessToken, refreshToken }));
-    queryClient.setQueryData(getMeQueryKey(), user);
+    queryClient.setQueryData(getMeOptions().queryKey, user);
     if (!api.handlers.get.some(({ url }) => url === '/me')) api.onGet('/me').reply(200, user);
   }
   await mountApp(path);

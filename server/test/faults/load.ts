@@ -54,7 +54,7 @@ export function createOperations(sandbox, apiProcesses) {
   const statistics = { retriedCount: 0 };
   const getToday = () => getLocalDate(new Date(), 'UTC');
 
-  async function post(owner, path, body) {
+  async function postAsOwner(owner, path, body) {
     const headers = {
       Authorization: `Bearer ${owner.accessToken}`,
       'Content-Type': 'application/json',
@@ -73,16 +73,20 @@ export function createOperations(sandbox, apiProcesses) {
 
   const operations = {
     transfer: (owner, amountCents) =>
-      post(owner, '/transfers', {
+      postAsOwner(owner, '/transfers', {
         fromAccountId: owner.accountId,
         toAccountId: owner.linkedAccountId,
         amountCents,
       }),
     bill: (owner, amountCents) =>
-      post(owner, '/bill-payments', { payeeId: owner.payeeId, amountCents, sendOn: getToday() }),
+      postAsOwner(owner, '/bill-payments', {
+        payeeId: owner.payeeId,
+        amountCents,
+        sendOn: getToday(),
+      }),
     charge: (owner, amountCents) =>
-      post(owner, '/charges', { clientId: owner.clientId, amountCents }),
-    goal: (owner, amountCents) => post(owner, `/goals/${owner.goalId}/add`, { amountCents }),
+      postAsOwner(owner, '/charges', { clientId: owner.clientId, amountCents }),
+    goal: (owner, amountCents) => postAsOwner(owner, `/goals/${owner.goalId}/add`, { amountCents }),
     deposit: ({ accountRef }, amountCents) =>
       sandbox.fakes.ledger.reportDeposit({ accountRef, amountCents, senderName: 'Kite' }),
     async invoice(owner, amountCents) {
@@ -94,8 +98,8 @@ export function createOperations(sandbox, apiProcesses) {
         currency: 'USD',
         dueDate: addDays(getToday(), 30),
       };
-      await post(owner, '/invoices', draft);
-      await post(owner, `/invoices/${draft.id}/send`, {});
+      await postAsOwner(owner, '/invoices', draft);
+      await postAsOwner(owner, `/invoices/${draft.id}/send`, {});
     },
   };
   return { operations, statistics };

@@ -124,7 +124,7 @@ test('a reviewer resolves a difference in the staff queue', async ({ server }) =
   const staff = await signInStaff(server);
   expect((await staff.get('/staff/reconciliation')).text).toContain('Statement difference');
 
-  const page = await staff.submit(`/staff/reconciliation/${id}/resolve`, {
+  const page = await staff.submitForm(`/staff/reconciliation/${id}/resolve`, {
     reason: 'The network corrected it.',
   });
 

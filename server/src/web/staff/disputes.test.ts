@@ -28,8 +28,8 @@ test('sends the evidence and logs one decision when approved twice', async ({ se
   const { path, findReceivedEvidence } = await createOpenDispute(server);
   const staff = await signInStaff(server);
 
-  await staff.submit(`/staff${path}/approve`);
-  await staff.submit(`/staff${path}/approve`);
+  await staff.submitForm(`/staff${path}/approve`);
+  await staff.submitForm(`/staff${path}/approve`);
   await server.runUntilIdle();
 
   expect((await findReceivedEvidence()).fileNames).toHaveLength(3);
@@ -42,7 +42,7 @@ test('concedes the dispute on reject', async ({ server }) => {
   const { path, getJson } = await createOpenDispute(server);
   const staff = await signInStaff(server);
 
-  await staff.submit(`/staff${path}/reject`, { reason: 'The work was never delivered.' });
+  await staff.submitForm(`/staff${path}/reject`, { reason: 'The work was never delivered.' });
   await server.runUntilIdle();
 
   expect(await getJson(path)).toMatchObject({ status: 'lost', respondedBy: 'staff' });
@@ -52,7 +52,7 @@ test('refuses to reject without a reason', async ({ server }) => {
   const { path, getJson } = await createOpenDispute(server);
   const staff = await signInStaff(server);
 
-  const page = await staff.submit(`/staff${path}/reject`, { reason: ' ' });
+  const page = await staff.submitForm(`/staff${path}/reject`, { reason: ' ' });
 
   expect(page.text).toContain('Give a reason for this decision.');
   expect((await getJson(path)).isLocked).toBe(false);

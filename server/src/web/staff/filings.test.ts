@@ -26,8 +26,8 @@ test('flags a restricted word and escapes the name', async ({ server }) => {
 test('logs an approval once when it is posted twice', async ({ server }) => {
   const { staff, staffPath } = await createWaitingFiling(server);
 
-  await staff.submit(`${staffPath}/approve`);
-  const page = await staff.submit(`${staffPath}/approve`);
+  await staff.submitForm(`${staffPath}/approve`);
+  const page = await staff.submitForm(`${staffPath}/approve`);
 
   expect(page.text).toContain('This filing has already been decided.');
   expect((await staff.get('/staff/audit-log')).text.match(/Filing approved/g)).toHaveLength(1);
@@ -36,7 +36,7 @@ test('logs an approval once when it is posted twice', async ({ server }) => {
 test('refuses a rejection without a reason', async ({ server }) => {
   const { api, path, staff, staffPath } = await createWaitingFiling(server);
 
-  const page = await staff.submit(`${staffPath}/reject`, { reason: ' ' });
+  const page = await staff.submitForm(`${staffPath}/reject`, { reason: ' ' });
 
   expect(page.text).toContain('Give a reason for this decision.');
   expect((await api.get(path)).body.status).toBe('submitted');
@@ -45,7 +45,7 @@ test('refuses a rejection without a reason', async ({ server }) => {
 test("notifies the owner of the reviewer's reason", async ({ server }) => {
   const { api, staff, staffPath } = await createWaitingFiling(server);
 
-  await staff.submit(`${staffPath}/reject`, { reason: "Use each member's legal name." });
+  await staff.submitForm(`${staffPath}/reject`, { reason: "Use each member's legal name." });
 
   expect((await api.get('/notifications')).body.items[0]).toMatchObject({
     title: 'Vega Studio LLC needs a correction',
@@ -55,11 +55,11 @@ test("notifies the owner of the reviewer's reason", async ({ server }) => {
 
 test('does not approve a correction from the page of the earlier version', async ({ server }) => {
   const { api, path, staff, staffPath } = await createWaitingFiling(server);
-  await staff.submit(`${staffPath}/reject`, { reason: 'Choose another name.' });
+  await staff.submitForm(`${staffPath}/reject`, { reason: 'Choose another name.' });
   await api.patch(path, { name: 'Vega Bank LLC' });
   await api.post(`${path}/submit`).expect(200);
 
-  await staff.submit(`${staffPath}/approve`);
+  await staff.submitForm(`${staffPath}/approve`);
 
   expect((await api.get(path)).body).toMatchObject({ status: 'submitted', approvedAt: null });
 });

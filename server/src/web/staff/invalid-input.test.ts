@@ -12,7 +12,7 @@ test.for([
     const { userId, accountId, api } = await server.createOwnerWithAccount();
     const staff = await signInStaff(server);
 
-    const page = await staff.submit(`/staff/owners/${userId}/freeze`, { reason });
+    const page = await staff.submitForm(`/staff/owners/${userId}/freeze`, { reason });
 
     expect(page.text).toContain(expectedText);
     expect((await api.get(`/accounts/${accountId}`)).body.status).toBe('active');

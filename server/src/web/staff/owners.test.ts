@@ -18,7 +18,7 @@ describe('the owners section', () => {
     const { userId, accountId, api } = await server.createOwnerWithAccount();
     const staff = await signInStaff(server);
 
-    await staff.submit(`/staff/owners/${userId}/freeze`, { reason: 'Suspected takeover' });
+    await staff.submitForm(`/staff/owners/${userId}/freeze`, { reason: 'Suspected takeover' });
 
     expect((await api.get(`/accounts/${accountId}`)).body.status).toBe('frozen');
   });
@@ -27,7 +27,7 @@ describe('the owners section', () => {
     const { userId } = await server.createOwnerWithAccount();
     const staff = await signInStaff(server);
 
-    const page = await staff.submit(`/staff/owners/${userId}/unfreeze`, { reason: 'Verified' });
+    const page = await staff.submitForm(`/staff/owners/${userId}/unfreeze`, { reason: 'Verified' });
 
     expect(page.text).toContain('This account is already active.');
     expect(page.text).not.toContain('Account unfrozen');

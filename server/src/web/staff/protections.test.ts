@@ -32,7 +32,7 @@ describe('the protection queue', () => {
     const { id } = await createProtectionRequest(server, ids);
     const staff = await signInStaff(server);
 
-    await staff.submit(`/staff/protections/${id}/approve`, { reason: 'Repeat client' });
+    await staff.submitForm(`/staff/protections/${id}/approve`, { reason: 'Repeat client' });
 
     expect((await staff.get('/staff/audit-log')).text).toMatch(
       /Protection approved.*Repeat client.*reviewer@paidwick\.example/,
@@ -44,7 +44,7 @@ describe('the protection queue', () => {
     const { id } = await createProtectionRequest(server, ids);
     const staff = await signInStaff(server);
 
-    const page = await staff.submit(`/staff/protections/${id}/reject`, { reason: '  ' });
+    const page = await staff.submitForm(`/staff/protections/${id}/reject`, { reason: '  ' });
 
     expect(page.text).toContain('Give a reason for this decision.');
     expect(await getState()).toBe('requested');
@@ -55,7 +55,7 @@ describe('the protection queue', () => {
     const { id } = await createProtectionRequest(server, ids);
     const staff = await signInStaff(server);
 
-    await staff.submit(`/staff/protections/${id}/reject`, { reason: 'New client' });
+    await staff.submitForm(`/staff/protections/${id}/reject`, { reason: 'New client' });
 
     expect(await getInvoice()).toMatchObject({ status: 'sent', protectionId: null });
   });
@@ -65,7 +65,7 @@ describe('the protection queue', () => {
     const { id } = await createProtectionRequest(server, ids);
     const staff = await signInStaff(server, owner.email);
 
-    const page = await staff.submit(`/staff/protections/${id}/approve`);
+    const page = await staff.submitForm(`/staff/protections/${id}/approve`);
 
     expect(page.text).toContain('Another reviewer has to decide.');
     expect(await getState()).toBe('requested');
@@ -82,7 +82,9 @@ describe('writing off a funded invoice that was due 2027-02-10', () => {
     const staff = await signInStaff(server);
     await server.moveClock(instant);
 
-    await staff.submit(`/staff/funded-invoices/${id}/write-off`, { reason: 'Client dissolved' });
+    await staff.submitForm(`/staff/funded-invoices/${id}/write-off`, {
+      reason: 'Client dissolved',
+    });
 
     expect(await getState()).toBe(state);
     expect(await getBalance('available')).toBe(388_000);

@@ -25,8 +25,8 @@ describe('staff sign-in', () => {
     await createStaffUser(server, 'dana@paidwick.example');
     const client = createConsoleClient(server);
 
-    const staffPage = await client.submit('/staff/sign-in', { email: 'dana@paidwick.example' });
-    const otherPage = await client.submit('/staff/sign-in', { email: 'kim@paidwick.example' });
+    const staffPage = await client.submitForm('/staff/sign-in', { email: 'dana@paidwick.example' });
+    const otherPage = await client.submitForm('/staff/sign-in', { email: 'kim@paidwick.example' });
 
     expect(otherPage.text.replaceAll('kim@', 'dana@')).toBe(staffPage.text);
   });
@@ -40,7 +40,7 @@ describe('staff sign-in', () => {
   });
 
   test('keeps the address and names the field when the code is malformed', async ({ server }) => {
-    const page = await createConsoleClient(server).submit('/staff/sign-in/code', {
+    const page = await createConsoleClient(server).submitForm('/staff/sign-in/code', {
       email: 'dana@paidwick.example',
       code: '12',
     });
@@ -70,7 +70,7 @@ describe('staff sign-in', () => {
     const staff = await signInStaff(server);
     const cookie = (await staff.get('/staff/sign-in')).headers['set-cookie']?.[0] ?? '';
 
-    await staff.submit('/staff/sign-out');
+    await staff.submitForm('/staff/sign-out');
 
     const response = await server.api.get('/staff/protections').set('Cookie', cookie);
     expect(response.headers.location).toBe('/staff/sign-in');
