@@ -1,4 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
+import { isRefusal } from '@/lib/api/errors';
 import type { Charge } from '@/lib/api/generated';
 import { getChargeOptions } from '@/lib/api/generated/@tanstack/react-query.gen';
 
@@ -13,9 +14,11 @@ export function isAwaitingAnswer(charge: Charge): boolean {
 export function useCharge(id: string) {
   return useQuery({
     ...getChargeOptions({ path: { id } }),
-    refetchInterval({ state: { data } }) {
-      const hasPendingRefund = data?.refunds.some(({ status }) => status === 'pending');
-      return data && (isAwaitingAnswer(data) || hasPendingRefund) ? POLL_INTERVAL_MS : false;
+    refetchInterval({ state: { data, error } }) {
+      // The first read can fail too, and the screen that waits for the outcome has no Retry.
+      if (!data) return isRefusal(error) ? false : POLL_INTERVAL_MS;
+      const hasPendingRefund = data.refunds.some(({ status }) => status === 'pending');
+      return isAwaitingAnswer(data) || hasPendingRefund ? POLL_INTERVAL_MS : false;
     },
   });
 }
