@@ -82,10 +82,10 @@ export function definePublicRoute<Params, Query, Body, Result = void>(
   };
 }
 
-/** Declares an owner's route: its validation, typed handler and OpenAPI entry. */
-export function defineRoute<Params, Query, Body, Result = void>(
-  route: RouteDeclaration<Params, Query, Body> &
-    JsonHandler<RouteContext<Params, Query, Body>, Result> & { access?: 'signed-in' },
+/** Authenticates the caller and then validates the input, before `sendResponse` runs. */
+function buildOwnerRoute<Params, Query, Body>(
+  route: RouteDeclaration<Params, Query, Body> & { access?: 'signed-in' },
+  sendResponse: (context: RouteContext<Params, Query, Body>, response: Response) => Promise<void>,
 ): Route {
   const access = route.access ?? 'approved';
   return {
@@ -94,10 +94,20 @@ export function defineRoute<Params, Query, Body, Result = void>(
     async serve(dependencies, request, response) {
       const caller = await authenticateRequest(dependencies, request, access);
       const input = parseRequest(route, request);
-      const result = await route.handle({ dependencies, request, ...caller, ...input });
-      response.status(getSuccessStatus(route)).json(result);
+      await sendResponse({ dependencies, request, ...caller, ...input }, response);
     },
   };
+}
+
+/** Declares an owner's route: its validation, typed handler and OpenAPI entry. */
+export function defineRoute<Params, Query, Body, Result = void>(
+  route: RouteDeclaration<Params, Query, Body> &
+    JsonHandler<RouteContext<Params, Query, Body>, Result> & { access?: 'signed-in' },
+): Route {
+  return buildOwnerRoute(route, async (context, response) => {
+    const result = await route.handle(context);
+    response.status(getSuccessStatus(route)).json(result);
+  });
 }
 
 export interface FileDownload {
@@ -120,19 +130,9 @@ export function defineFileRoute<Params, Query, Body>(
     handle(context: RouteContext<Params, Query, Body>): Promise<FileDownload>;
   },
 ): Route {
-  const access = route.access ?? 'approved';
-  return {
-    ...route,
-    access,
-    async serve(dependencies, request, response) {
-      const caller = await authenticateRequest(dependencies, request, access);
-      const input = parseRequest(route, request);
-      await sendDownload(
-        response,
-        await route.handle({ dependencies, request, ...caller, ...input }),
-      );
-    },
-  };
+  return buildOwnerRoute(route, async (context, response) =>
+    sendDownload(response, await route.handle(context)),
+  );
 }
 
 export const uploadBodySchema = z.object({ file: z.string().meta({ format: 'binary' }) });
